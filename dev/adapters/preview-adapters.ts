@@ -1,0 +1,32 @@
+import { getRandomValues, randomUUID } from "expo-crypto";
+
+import type { Adapters } from "@/platform/adapters";
+import { systemClock } from "@/platform/system-clock";
+
+import { version } from "../../package.json";
+import { createBrowserFileStorage } from "./file-storage";
+import { createIndexedDbStorage } from "./indexed-db-storage";
+import { previewNetwork } from "./preview-network";
+import { createPreviewSecureStorage } from "./preview-secure-storage";
+
+export function createPreviewAdapters(): Adapters {
+  return {
+    storage: createIndexedDbStorage(),
+    secureStorage: createPreviewSecureStorage(),
+    files: createBrowserFileStorage(),
+    random: {
+      createUuid: randomUUID,
+      getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    },
+    clock: systemClock,
+    network: previewNetwork,
+    deviceInfo: {
+      platform: "web",
+      model: "Browser preview",
+      appVersion: version,
+      isHttpAllowed: true,
+    },
+    crashReporter: { reportError: (error) => console.error(error) },
+    haptics: { playFeedback: () => undefined },
+  };
+}

@@ -1,0 +1,62 @@
+/** Packages that ship ES modules or untranspiled source, which Jest must transform. */
+const ESM_PACKAGES = ["@noble", "@exodus", "mime"];
+const REACT_NATIVE_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "@hugeicons",
+  "@reduxjs/toolkit",
+  "react-redux",
+  "immer",
+];
+
+const PLATFORM_TESTS = ["<rootDir>/test/{acceptance,platform/device}/**/*.test.{ts,tsx}"];
+const PLATFORM_DIRECTORIES = ["<rootDir>/test/acceptance/", "<rootDir>/test/platform/device/"];
+
+const commonConfig = {
+  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
+  },
+};
+
+const reactNativeConfig = {
+  ...commonConfig,
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFilesAfterEnv: ["<rootDir>/test/support/setup-react-native.ts"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${[...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES].join("|")})`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...commonConfig,
+      displayName: "node",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+      testPathIgnorePatterns: PLATFORM_DIRECTORIES,
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
+    },
+    {
+      ...reactNativeConfig,
+      displayName: "screens",
+      preset: "jest-expo/ios",
+      testMatch: ["<rootDir>/test/**/*.test.tsx"],
+      testPathIgnorePatterns: PLATFORM_DIRECTORIES,
+    },
+    ...["ios", "android"].map((platform) => ({
+      ...reactNativeConfig,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: PLATFORM_TESTS,
+    })),
+  ],
+};

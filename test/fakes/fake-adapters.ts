@@ -1,0 +1,34 @@
+import { randomBytes, randomUUID } from "node:crypto";
+
+import type { Adapters } from "@/platform/adapters";
+
+import { FakeNetwork } from "./fake-network";
+import { FakeFileStorage } from "./file-storage";
+import { ManualClock } from "./manual-clock";
+import { MemorySecureStorage } from "./memory-secure-storage";
+import { MemoryStorage } from "./memory-storage";
+
+function createDefaultAdapters() {
+  return {
+    storage: new MemoryStorage(),
+    secureStorage: new MemorySecureStorage(),
+    files: new FakeFileStorage(),
+    random: {
+      createUuid: () => randomUUID(),
+      getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
+    },
+    clock: new ManualClock(),
+    network: new FakeNetwork(),
+    deviceInfo: { platform: "ios", model: "Test phone", appVersion: "0.1.0", isHttpAllowed: true },
+    crashReporter: { reportError: jest.fn() },
+    haptics: { playFeedback: jest.fn() },
+  } satisfies Adapters;
+}
+
+export type FakeAdapters = ReturnType<typeof createDefaultAdapters>;
+
+export function createFakeAdapters<Overrides extends Partial<Adapters> = object>(
+  overrides?: Overrides,
+): FakeAdapters & Overrides {
+  return Object.assign(createDefaultAdapters(), overrides);
+}
