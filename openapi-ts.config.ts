@@ -1,0 +1,13 @@
+import { defineConfig } from "@hey-api/openapi-ts";
+
+export default defineConfig({
+  input: "./server/openapi.json",
+  output: "src/api/generated",
+  parser: { filters: { tags: { include: ["app"] }, orphans: true } },
+  plugins: [
+    "@hey-api/typescript",
+    { name: "@hey-api/client-axios", throwOnError: true },
+    { name: "zod", dates: { offset: true } },
+    "@hey-api/sdk",
+  ],
+});
