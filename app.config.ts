@@ -1,0 +1,81 @@
+import type { ExpoConfig } from "expo/config";
+
+import { ios as permissionTexts } from "./assets/locales/en.json";
+import { version } from "./package.json";
+
+// Any other value builds the production variant, so a mistyped value never allows HTTP.
+const isDevelopment = process.env.APP_VARIANT === "development";
+const applicationId = `${process.env.APP_ID ?? "app.paraph.mobile"}${isDevelopment ? ".dev" : ""}`;
+
+const BRAND_COLOR = "#FFE14D";
+
+const config: ExpoConfig = {
+  name: "Paraph",
+  slug: "paraph",
+  version,
+  scheme: "paraph",
+  platforms: ["ios", "android"],
+  icon: "./assets/images/icon.png",
+  userInterfaceStyle: "automatic",
+  locales: { en: "./assets/locales/en.json", ru: "./assets/locales/ru.json" },
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSLocalNetworkUsageDescription: permissionTexts.NSLocalNetworkUsageDescription,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: isDevelopment },
+    },
+  },
+  android: {
+    package: applicationId,
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: BRAND_COLOR,
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
+    },
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_IMAGES",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    // Listed first, because mods run in reverse order and this one undoes part of a later plugin.
+    "./plugins/without-remote-push.ts",
+    ["./plugins/with-async-storage-size.ts", { sizeMegabytes: 1024 }],
+    ["./plugins/with-network-security.ts", { isHttpAllowed: isDevelopment }],
+    ["expo-router", { sitemap: false }],
+    "expo-background-task",
+    "@react-native-community/datetimepicker",
+    ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
+    ["expo-localization", { supportedLocales: ["en", "ru"] }],
+    ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: "#1A1A1A" }],
+    ["expo-local-authentication", { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
+    ["expo-secure-store", { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
+    [
+      "expo-camera",
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/images/splash-icon.png",
+        imageWidth: 96,
+        backgroundColor: "#FFFFFF",
+        dark: { backgroundColor: "#121212" },
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+  extra: { isHttpAllowed: isDevelopment, bugsnagApiKey: process.env.BUGSNAG_API_KEY },
+};
+
+export default config;

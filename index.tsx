@@ -1,0 +1,6 @@
+import "intl-pluralrules";
+import { registerRootComponent } from "expo";
+
+import { AppRoot } from "@/app-root";
+
+registerRootComponent(AppRoot);

@@ -1,0 +1,34 @@
+import { modelName } from "expo-device";
+import { Platform } from "react-native";
+
+import type { Adapters } from "../adapters";
+import { systemClock } from "../system-clock";
+import { readBuildSettings } from "./build-settings";
+import { startCrashReporter } from "./crash-reporter";
+import { createDeviceFileStorage } from "./file-storage";
+import { createDeviceHaptics } from "./haptics";
+import { deviceStorage } from "./key-value-storage";
+import { deviceNetworkMonitor } from "./network-monitor";
+import { deviceRandomSource } from "./random-source";
+import { deviceSecureStorage } from "./secure-storage";
+
+export function createDeviceAdapters(): Adapters {
+  const { version, extra } = readBuildSettings();
+  const crashReporter = startCrashReporter(extra.bugsnagApiKey);
+  return {
+    storage: deviceStorage,
+    secureStorage: deviceSecureStorage,
+    files: createDeviceFileStorage(),
+    random: deviceRandomSource,
+    clock: systemClock,
+    network: deviceNetworkMonitor,
+    deviceInfo: {
+      platform: Platform.OS,
+      model: modelName ?? Platform.OS,
+      appVersion: version,
+      isHttpAllowed: extra.isHttpAllowed,
+    },
+    crashReporter,
+    haptics: createDeviceHaptics(crashReporter),
+  };
+}
