@@ -4,6 +4,8 @@ import type { Adapters } from "@/platform/adapters";
 import { systemClock } from "@/platform/system-clock";
 
 import { version } from "../../package.json";
+import { browserExternalApps } from "./external-apps";
+import { browserFilePicker } from "./file-picker";
 import { createBrowserFileStorage } from "./file-storage";
 import { createIndexedDbStorage } from "./indexed-db-storage";
 import { previewNetwork } from "./preview-network";
@@ -14,6 +16,8 @@ export function createPreviewAdapters(): Adapters {
     storage: createIndexedDbStorage(),
     secureStorage: createPreviewSecureStorage(),
     files: createBrowserFileStorage(),
+    filePicker: browserFilePicker,
+    externalApps: browserExternalApps,
     random: {
       createUuid: randomUUID,
       getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),

@@ -1,3 +1,5 @@
+import type { ExternalApps } from "./external-apps";
+import type { FilePicker } from "./file-picker";
 import type { FileStorage } from "./file-storage";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { SecureStorage } from "./secure-storage";
@@ -41,6 +43,8 @@ export type Adapters = {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   files: FileStorage;
+  filePicker: FilePicker;
+  externalApps: ExternalApps;
   random: RandomSource;
   clock: Clock;
   network: NetworkMonitor;

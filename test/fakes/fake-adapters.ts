@@ -13,6 +13,11 @@ function createDefaultAdapters() {
     storage: new MemoryStorage(),
     secureStorage: new MemorySecureStorage(),
     files: new FakeFileStorage(),
+    filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
+    externalApps: {
+      openFile: jest.fn().mockResolvedValue(undefined),
+      editFile: jest.fn().mockResolvedValue(undefined),
+    },
     random: {
       createUuid: () => randomUUID(),
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),

@@ -5,6 +5,8 @@ import type { Adapters } from "../adapters";
 import { systemClock } from "../system-clock";
 import { readBuildSettings } from "./build-settings";
 import { startCrashReporter } from "./crash-reporter";
+import { deviceExternalApps } from "./external-apps";
+import { deviceFilePicker } from "./file-picker";
 import { createDeviceFileStorage } from "./file-storage";
 import { createDeviceHaptics } from "./haptics";
 import { deviceStorage } from "./key-value-storage";
@@ -19,6 +21,8 @@ export function createDeviceAdapters(): Adapters {
     storage: deviceStorage,
     secureStorage: deviceSecureStorage,
     files: createDeviceFileStorage(),
+    filePicker: deviceFilePicker,
+    externalApps: deviceExternalApps,
     random: deviceRandomSource,
     clock: systemClock,
     network: deviceNetworkMonitor,

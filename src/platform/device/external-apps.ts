@@ -1,0 +1,30 @@
+import { File } from "expo-file-system";
+import { startActivityAsync } from "expo-intent-launcher";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+
+import type { ExternalApps, ExternalFile } from "../external-apps";
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+const FLAG_GRANT_WRITE_URI_PERMISSION = 2;
+
+function shareFile({ uri, fileName, mime }: ExternalFile): Promise<void> {
+  return shareAsync(uri, { mimeType: mime, dialogTitle: fileName });
+}
+
+async function launchApp(file: ExternalFile, action: string, flags: number): Promise<void> {
+  if (Platform.OS !== "android") return shareFile(file);
+  const data = new File(file.uri).contentUri;
+  // The intent rejects when no installed app handles it; the share sheet always opens.
+  await startActivityAsync(action, { data, type: file.mime, flags }).catch(() => shareFile(file));
+}
+
+export const deviceExternalApps: ExternalApps = {
+  openFile: (file) => launchApp(file, "android.intent.action.VIEW", FLAG_GRANT_READ_URI_PERMISSION),
+  editFile: (file) =>
+    launchApp(
+      file,
+      "android.intent.action.EDIT",
+      FLAG_GRANT_READ_URI_PERMISSION | FLAG_GRANT_WRITE_URI_PERMISSION,
+    ),
+};
