@@ -1,5 +1,5 @@
 /** Packages that ship ES modules or untranspiled source, which Jest must transform. */
-const ESM_PACKAGES = ["@noble", "@exodus", "mime"];
+const ESM_PACKAGES = ["@noble", "@peculiar", "asn1js", "@exodus", "mime"];
 const REACT_NATIVE_PACKAGES = [
   "react-native",
   "@react-native",

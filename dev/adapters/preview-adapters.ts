@@ -1,6 +1,7 @@
 import { getRandomValues, randomUUID } from "expo-crypto";
 
 import type { Adapters } from "@/platform/adapters";
+import { SoftwareCertStore } from "@/platform/software-cert-store/software-cert-store";
 import { systemClock } from "@/platform/system-clock";
 
 import { version } from "../../package.json";
@@ -12,7 +13,7 @@ import { previewNetwork } from "./preview-network";
 import { createPreviewSecureStorage } from "./preview-secure-storage";
 
 export function createPreviewAdapters(): Adapters {
-  return {
+  const adapters: Adapters = {
     storage: createIndexedDbStorage(),
     secureStorage: createPreviewSecureStorage(),
     files: createBrowserFileStorage(),
@@ -32,5 +33,7 @@ export function createPreviewAdapters(): Adapters {
     },
     crashReporter: { reportError: (error) => console.error(error) },
     haptics: { playFeedback: () => undefined },
+    createCertStore: (getAccount) => new SoftwareCertStore(adapters, getAccount),
   };
+  return adapters;
 }

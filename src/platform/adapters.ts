@@ -1,3 +1,4 @@
+import type { CertStoreFactory } from "./cert-store";
 import type { ExternalApps } from "./external-apps";
 import type { FilePicker } from "./file-picker";
 import type { FileStorage } from "./file-storage";
@@ -51,4 +52,5 @@ export type Adapters = {
   deviceInfo: DeviceInfo;
   crashReporter: CrashReporter;
   haptics: Haptics;
+  createCertStore: CertStoreFactory;
 };

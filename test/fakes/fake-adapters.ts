@@ -1,7 +1,9 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
 import type { Adapters } from "@/platform/adapters";
+import type { CertStore } from "@/platform/cert-store";
 
+import { FakeCertStore } from "./fake-cert-store";
 import { FakeNetwork } from "./fake-network";
 import { FakeFileStorage } from "./file-storage";
 import { ManualClock } from "./manual-clock";
@@ -27,6 +29,7 @@ function createDefaultAdapters() {
     deviceInfo: { platform: "ios", model: "Test phone", appVersion: "0.1.0", isHttpAllowed: true },
     crashReporter: { reportError: jest.fn() },
     haptics: { playFeedback: jest.fn() },
+    createCertStore: (getAccount): CertStore => new FakeCertStore(getAccount),
   } satisfies Adapters;
 }
 

@@ -36,6 +36,7 @@ export const STATUS_BY_PROBLEM_CODE = {
   certificate_expired: 422,
   certificate_revoked: 422,
   certificate_not_owned: 422,
+  signing_time_invalid: 422,
   signing_unavailable: 422,
   too_many_requests: 429,
   internal_error: 500,

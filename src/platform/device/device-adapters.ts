@@ -2,6 +2,7 @@ import { modelName } from "expo-device";
 import { Platform } from "react-native";
 
 import type { Adapters } from "../adapters";
+import { SoftwareCertStore } from "../software-cert-store/software-cert-store";
 import { systemClock } from "../system-clock";
 import { readBuildSettings } from "./build-settings";
 import { startCrashReporter } from "./crash-reporter";
@@ -17,7 +18,7 @@ import { deviceSecureStorage } from "./secure-storage";
 export function createDeviceAdapters(): Adapters {
   const { version, extra } = readBuildSettings();
   const crashReporter = startCrashReporter(extra.bugsnagApiKey);
-  return {
+  const adapters: Adapters = {
     storage: deviceStorage,
     secureStorage: deviceSecureStorage,
     files: createDeviceFileStorage(),
@@ -34,5 +35,7 @@ export function createDeviceAdapters(): Adapters {
     },
     crashReporter,
     haptics: createDeviceHaptics(crashReporter),
+    createCertStore: (getAccount) => new SoftwareCertStore(adapters, getAccount),
   };
+  return adapters;
 }
