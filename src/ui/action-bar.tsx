@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createThemedStyles } from "@/theme/theme";
+import { sizes, spacing } from "@/theme/tokens";
+
+/** Height of a one-line bar above the bottom inset. */
+export const ACTION_BAR_HEIGHT = sizes.mainAction + 2 * spacing.md;
+
+type ActionBarProps = { children: ReactNode; hasDivider?: boolean };
+
+/** The last child of a `Screen`. It stays above the home indicator and rises with the keyboard. */
+export function ActionBar({ children, hasDivider = true }: ActionBarProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        style={[
+          styles.bar,
+          hasDivider && styles.divider,
+          { paddingBottom: insets.bottom + spacing.md },
+        ]}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.background,
+  },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+}));

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { Modal } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { ScreenHeader } from "./headers";
+import { Screen } from "./screen";
+import { SideInsets } from "./side-insets";
+
+type FullScreenModalProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  actions?: ReactNode;
+  children: ReactNode;
+};
+
+/** A screen with a close button over the current one, for pickers that return a value. */
+export function FullScreenModal({
+  isOpen,
+  onClose,
+  title,
+  actions,
+  children,
+}: FullScreenModalProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      visible={isOpen}
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? "fade" : "slide"}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <SideInsets>
+        <Screen>
+          <ScreenHeader title={title} navigation="close" onNavigate={onClose} actions={actions} />
+          {children}
+        </Screen>
+      </SideInsets>
+    </Modal>
+  );
+}

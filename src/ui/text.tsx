@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+
+import type { ColorName } from "@/theme/colors";
+import { useColors } from "@/theme/theme";
+import { fontFamilies, textVariants } from "@/theme/tokens";
+
+export type TextProps = NativeTextProps & {
+  variant?: keyof typeof textVariants;
+  /** Defaults to medium for `heading` and `title`, and to regular for the rest. */
+  weight?: keyof typeof fontFamilies;
+  color?: ColorName;
+  isTabular?: boolean;
+  isCentered?: boolean;
+};
+
+export function Text({
+  variant = "body",
+  weight,
+  color = "textPrimary",
+  isTabular = false,
+  isCentered = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const defaultWeight = variant === "heading" || variant === "title" ? "medium" : "regular";
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        textVariants[variant],
+        { color: colors[color], fontFamily: fontFamilies[weight ?? defaultWeight] },
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ["tabular-nums"] },
+  centered: { textAlign: "center" },
+});
