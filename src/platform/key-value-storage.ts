@@ -1,6 +1,6 @@
 export type StorageEntry = readonly [key: string, json: string];
 
-/** Every value is JSON text, so an implementation may pad it with trailing spaces. */
+/** A short value is always the end of a JSON text, so an implementation may pad it with spaces. */
 export interface KeyValueStorage {
   listKeys(): Promise<readonly string[]>;
   /** Returns the values in the order of `keys`, with `null` for an absent key. */

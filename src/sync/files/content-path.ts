@@ -1,0 +1,3 @@
+export function getContentPath(hashSha256: string): string {
+  return `content/${hashSha256}`;
+}

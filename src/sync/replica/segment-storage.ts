@@ -1,0 +1,63 @@
+import { z } from "zod";
+
+import type { SyncEntity } from "@/api/generated/types.gen";
+import type { Adapters } from "@/platform/adapters";
+import type { StorageEntry } from "@/platform/key-value-storage";
+
+import { SEGMENT_PREFIX } from "../storage-keys";
+import type { TableChange } from "./replica-tables";
+
+/** Android cannot read a value over about 2 MB; this many UTF-16 units take at most 768 KB. */
+const MAX_CHUNK_LENGTH = 256 * 1024;
+
+/** One immutable `TableChange`, stored as JSON text in `chunkCount` values. */
+export const segmentSchema = z.object({ id: z.string(), chunkCount: z.number() });
+
+export type Segment = z.infer<typeof segmentSchema>;
+
+export function listSegmentKeys({ id, chunkCount }: Segment): string[] {
+  return Array.from({ length: chunkCount }, (_, index) => getChunkKey(id, index));
+}
+
+export async function writeSegment<Entity extends SyncEntity>(
+  { storage, random }: Adapters,
+  change: TableChange<Entity>,
+): Promise<Segment> {
+  const id = random.createUuid();
+  const entries = splitIntoChunks(JSON.stringify(change)).map((chunk, index): StorageEntry => [
+    getChunkKey(id, index),
+    chunk,
+  ]);
+  await storage.writeEntries(entries);
+  return { id, chunkCount: entries.length };
+}
+
+/** Rows are validated once, on arrival from the gateway, so reading checks only the envelope. */
+export async function readSegment<Entity extends SyncEntity>(
+  { storage }: Adapters,
+  segment: Segment,
+): Promise<TableChange<Entity>> {
+  const chunks = await storage.readValues(listSegmentKeys(segment));
+  if (chunks.includes(null)) throw new Error(`Replica segment ${segment.id} lacks a chunk`);
+  return z.custom<TableChange<Entity>>(hasChangeEnvelope).parse(JSON.parse(chunks.join("")));
+}
+
+function hasChangeEnvelope(value: unknown): boolean {
+  return typeof value === "object" && value !== null && "rows" in value && "deletedIds" in value;
+}
+
+function getChunkKey(segmentId: string, index: number): string {
+  return `${SEGMENT_PREFIX}${segmentId}/${index}`;
+}
+
+function splitIntoChunks(text: string): string[] {
+  const chunks: string[] = [];
+  for (let start = 0; start < text.length;) {
+    let end = start + MAX_CHUNK_LENGTH;
+    // Half of a surrogate pair would not survive the native store's UTF-8 encoding.
+    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end += 1;
+    chunks.push(text.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
