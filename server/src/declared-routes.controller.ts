@@ -40,15 +40,6 @@ export class DeclaredRoutesController {
   @Post("auth/password") @Operation("changePassword") d(
     @Body({ schema: changePasswordRequestSchema }) _b: unknown,
   ): void {}
-  @Get("sync") @Operation("getChanges", syncPageSchema) e(
-    @Query({ schema: syncQuerySchema }) _b: unknown,
-  ): void {}
-  @Post("outbox") @Operation("sendOutboxItem", receiptSchema) f(
-    @Body({ schema: outboxRequestSchema }) _b: unknown,
-  ): void {}
-  @Delete("outbox/:id") @Operation("cancelOutboxItem", cancelOutcomeSchema) g(
-    @Param("id") _b: string,
-  ): void {}
   @Post("sign") @Operation("signWithServerCertificate", receiptSchema) h(
     @Body({ schema: signRequestSchema }) _b: unknown,
   ): void {}

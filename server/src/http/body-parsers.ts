@@ -1,0 +1,29 @@
+import { isUtf8 } from "node:buffer";
+import type { IncomingMessage, ServerResponse } from "node:http";
+
+import express, { type RequestHandler } from "express";
+
+import { ProblemError } from "../problems/problem-error.js";
+
+const MEGABYTE = 1024 * 1024;
+const FILE_ROUTE = /^(\/integration)?\/files\//i;
+const INTEGRATION_ROUTE = /^\/integration\//i;
+const CONSOLE_ROUTE = /^\/console(\/|$)/i;
+
+/** Decoding would replace invalid bytes with U+FFFD and store damaged text. */
+function verifyUtf8(_request: IncomingMessage, _response: ServerResponse, body: Buffer): void {
+  if (!isUtf8(body)) throw new ProblemError("invalid_request", "request body must be UTF-8");
+}
+
+export function createBodyParser(): RequestHandler {
+  const parseAppJson = express.json({ limit: MEGABYTE, verify: verifyUtf8 });
+  const parseIntegrationJson = express.json({ limit: 10 * MEGABYTE, verify: verifyUtf8 });
+  const parseConsoleForm = express.urlencoded({ limit: MEGABYTE });
+  return (request, response, next) => {
+    // A file is streamed, even when its content type is JSON.
+    if (FILE_ROUTE.test(request.path)) next();
+    else if (INTEGRATION_ROUTE.test(request.path)) parseIntegrationJson(request, response, next);
+    else if (CONSOLE_ROUTE.test(request.path)) parseConsoleForm(request, response, next);
+    else parseAppJson(request, response, next);
+  };
+}
