@@ -1,6 +1,7 @@
 import { combineReducers, configureStore, type Store, Tuple } from "@reduxjs/toolkit";
 
 import { syncStatusSlice } from "./engine/sync-status-slice";
+import { filesSlice } from "./files/files-slice";
 import { outboxSlice } from "./outbox/outbox-slice";
 import { reduceReplica } from "./replica/replica-slice";
 import { accountSlice } from "./session/account-slice";
@@ -8,6 +9,7 @@ import { storedValuesSlice } from "./stored-values/stored-values-slice";
 
 const reduceRootState = combineReducers({
   account: accountSlice.reducer,
+  files: filesSlice.reducer,
   outbox: outboxSlice.reducer,
   replica: reduceReplica,
   storedValues: storedValuesSlice.reducer,

@@ -6,6 +6,7 @@ import type { Adapters } from "@/platform/adapters";
 
 import type { RunOutcome } from "./engine/run-sync";
 import { createSyncScheduler, type SyncTrigger } from "./engine/sync-scheduler";
+import { createFileCache, type FileCache } from "./files/file-cache";
 import { createListenerSet, type ListenerSet } from "./listener-set";
 import { loadStoredState } from "./load-stored-state";
 import { createOutbox, type Outbox } from "./outbox/outbox";
@@ -26,6 +27,7 @@ import { createStoredValues, type StoredValues } from "./stored-values/stored-va
 export type SyncClient = {
   store: SyncStore;
   outbox: Outbox;
+  files: FileCache;
   storedValues: StoredValues;
   /** Loads the stored state once; a call after `loadPhase` "failed" tries again. Never rejects. */
   load: () => Promise<void>;
@@ -34,7 +36,7 @@ export type SyncClient = {
   /** Resolves once the account is stored and its sync has started. Rejects with `GatewayError`. */
   signIn: (credentials: Credentials) => Promise<void>;
   signOut: () => Promise<void>;
-  /** Ends the current sync and its timer, and keeps the data. The next trigger starts again. */
+  /** Ends the current sync, downloads and timers, and keeps the data. The next trigger starts again. */
   stopSync: () => Promise<void>;
   /** A direct request in the user's session. Rejects with `GatewayError`. */
   callGateway: <Body>(responseSchema: ZodType<Body>, request: GatewayRequest) => Promise<Body>;
@@ -54,6 +56,11 @@ export function createSyncClient(adapters: Adapters): SyncClient {
   const signOutListeners = createListenerSet(adapters.crashReporter);
   let loading: Promise<boolean> | null = null;
 
+  const outbox = createOutbox(context, () => void requestSync("outboxChange"));
+  const files = createFileCache(context, { outbox, requestSync: () => void requestSync("timer") });
+  pullListeners.addListener(files.handlePullComplete);
+  signOutListeners.addListener(files.handleSignOut);
+
   const scheduler = createSyncScheduler(context, {
     onPullComplete: () => void pullListeners.notifyListeners(),
     onTimer: () => void requestSync("timer"),
@@ -69,8 +76,14 @@ export function createSyncClient(adapters: Adapters): SyncClient {
     }),
   );
 
+  async function loadState(): Promise<boolean> {
+    const isLoaded = await loadStoredState(context);
+    await files.loadFiles().catch((error: unknown) => adapters.crashReporter.reportError(error));
+    return isLoaded;
+  }
+
   async function ensureLoaded(): Promise<boolean> {
-    const isLoaded = await (loading ??= loadStoredState(context));
+    const isLoaded = await (loading ??= loadState());
     if (!isLoaded) loading = null;
     return isLoaded;
   }
@@ -87,7 +100,8 @@ export function createSyncClient(adapters: Adapters): SyncClient {
   return {
     store,
     storedValues,
-    outbox: createOutbox(context, () => void requestSync("outboxChange")),
+    outbox,
+    files,
     async load() {
       await ensureLoaded();
     },
@@ -99,7 +113,7 @@ export function createSyncClient(adapters: Adapters): SyncClient {
       void requestSync("manual");
     },
     signOut: session.signOut,
-    stopSync: () => scheduler.runWhileStopped(() => Promise.resolve()),
+    stopSync: () => scheduler.runWhileStopped(files.stopDownloads),
     async callGateway(responseSchema, request) {
       try {
         return await sendRequest(await readConnection(context), responseSchema, request);

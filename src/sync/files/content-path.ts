@@ -1,3 +1,5 @@
+export const CONTENT_DIRECTORY = "content";
+
 export function getContentPath(hashSha256: string): string {
-  return `content/${hashSha256}`;
+  return `${CONTENT_DIRECTORY}/${hashSha256}`;
 }

@@ -1,0 +1,54 @@
+import { renderAsync } from "docx-preview";
+
+import { removeLinkTargets } from "./isolated-frame";
+import { addZoomListener, resizeAroundPoint } from "./zoom-gestures";
+
+const CSS = `
+html { -webkit-text-size-adjust: none; }
+body { margin: 0; }
+#bounds { overflow: hidden; }
+#pages { width: max-content; transform-origin: 0 0; }
+#pages .docx-wrapper { background: none; padding: 0; }
+#pages .docx-wrapper > section.docx { box-shadow: none; margin-bottom: 16px; }`;
+
+/** Draws the pages at their paper size and scales them to the width of the frame. */
+export async function renderDocx(
+  bytes: Uint8Array,
+  frameDocument: Document,
+  signal: AbortSignal,
+): Promise<void> {
+  const { documentElement, head, body } = frameDocument;
+  const style = head.appendChild(frameDocument.createElement("style"));
+  style.textContent = CSS;
+  const bounds = Object.assign(frameDocument.createElement("div"), { id: "bounds" });
+  const pages = Object.assign(frameDocument.createElement("div"), { id: "pages" });
+  await renderAsync(bytes, pages, pages, {
+    renderAltChunks: false,
+    renderChanges: true,
+    useBase64URL: true,
+  });
+  removeLinkTargets(pages);
+  body.appendChild(bounds).appendChild(pages);
+
+  let currentZoom = 1;
+  function applyScale(): void {
+    const scale = (documentElement.clientWidth / pages.offsetWidth) * currentZoom;
+    pages.style.transform = `scale(${scale})`;
+    bounds.style.width = `${pages.offsetWidth * scale}px`;
+    bounds.style.height = `${pages.offsetHeight * scale}px`;
+  }
+
+  applyScale();
+  const resizeObserver = new ResizeObserver(applyScale);
+  resizeObserver.observe(pages);
+  signal.addEventListener("abort", () => resizeObserver.disconnect());
+  frameDocument.defaultView?.addEventListener("resize", applyScale, { signal });
+  addZoomListener(
+    documentElement,
+    (zoom, origin) => {
+      currentZoom = zoom;
+      resizeAroundPoint(documentElement, bounds, origin, applyScale);
+    },
+    signal,
+  );
+}
