@@ -1,0 +1,30 @@
+export const taskRoute = {
+  history: "History",
+  parents: "Part of",
+  then: "Then {{names}}",
+  quote: "“{{text}}”",
+  states: {
+    queued: "Queued",
+    inProgress: "In progress",
+    completed: "Completed",
+    aborted: "Aborted",
+  },
+  own: {
+    done: "You completed",
+    approved: "You approved",
+    signed: "You signed",
+    rejected: "You rejected",
+    forwarded: "You forwarded to {{recipient}}",
+    withdrawn: "Withdrawn from you",
+    waiting: "Waiting for you",
+  },
+  other: {
+    done: "{{name}} completed",
+    approved: "{{name}} approved",
+    signed: "{{name}} signed",
+    rejected: "{{name}} rejected",
+    forwarded: "{{name}} forwarded to {{recipient}}",
+    withdrawn: "Withdrawn from {{name}}",
+    waiting: "Waiting for {{name}}",
+  },
+} as const;

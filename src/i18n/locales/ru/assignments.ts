@@ -1,0 +1,52 @@
+import type { Translation } from "../../translation";
+import type { assignments as english } from "../en/assignments";
+
+export const assignments: Translation<typeof english> = {
+  kinds: {
+    simple: "Задание",
+    approval: "Согласование",
+    review: "Рассмотрение",
+    sign: "Подписание",
+  },
+  actions: {
+    complete: "Выполнить",
+    approve: "Согласовать",
+    sign: "Подписать",
+    reject: "Отклонить",
+    forward: "Переадресовать",
+    createSubtask: "Создать подзадачу",
+    review: "Посмотреть",
+  },
+  statuses: {
+    done: "Выполнено",
+    approved: "Согласовано",
+    signed: "Подписано",
+    rejected: "Отклонено",
+    forwarded: "Переадресовано",
+    withdrawn: "Отозвано",
+  },
+  decidedCount: "{{status}}: {{count}}",
+  undoTooLate: "Уже отправлено, отменить нельзя.",
+  withdrawnHint: "Работа по задаче закончена, от вас больше ничего не требуется.",
+  comment: {
+    label: "Комментарий",
+    placeholder: "Необязательно",
+    reason: "Причина",
+    reasonPlaceholder: "Что автору нужно изменить?",
+    required: "Чтобы отклонить, добавьте комментарий",
+    tooLong: "В комментарии может быть до {{limit}} символов, а сейчас {{length}}.",
+    unsent: "Ваш комментарий не отправлен",
+  },
+  rejectTitle: "Отклонить",
+  forwardPickerTitle: "Кому переадресовать",
+  forwardTitle: "Переадресовать: {{name}}",
+  documentChanged: "Документ «{{name}}» изменился после того, как вы открыли задание.",
+  waitingForDocuments: "Принять решение можно, когда вложенные документы появятся на устройстве.",
+  missing: {
+    notFound: "Задание не найдено",
+    notFoundHint: "Возможно, его удалили или оно адресовано другому сотруднику.",
+    notSynced: "Задания ещё нет на устройстве",
+    notSyncedHint: "Оно откроется здесь сразу после синхронизации.",
+    openInbox: "Открыть «Входящие»",
+  },
+};

@@ -1,0 +1,12 @@
+import type { Translation } from "../../translation";
+import type { people as english } from "../en/people";
+
+export const people: Translation<typeof english> = {
+  unknown: "Неизвестный сотрудник",
+  search: "Имя, должность или отдел",
+  recent: "Недавние",
+  everyone: "Все сотрудники",
+  noMatches: "Никого не нашли",
+  noMatchesHint: "Проверьте написание или введите фамилию либо отдел.",
+  emptyHint: "Сотрудники появятся здесь после синхронизации.",
+};
