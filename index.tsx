@@ -1,6 +1,10 @@
-import "intl-pluralrules";
 import { registerRootComponent } from "expo";
 
 import { AppRoot } from "@/app-root";
+import { createDeviceAdapters } from "@/platform/device/device-adapters";
+import { createSyncClient } from "@/sync/sync-client";
 
-registerRootComponent(AppRoot);
+const adapters = createDeviceAdapters();
+const client = createSyncClient(adapters);
+
+registerRootComponent(() => <AppRoot adapters={adapters} client={client} />);

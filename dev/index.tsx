@@ -1,10 +1,17 @@
 import "@expo/metro-runtime";
-import "intl-pluralrules";
 import { registerRootComponent } from "expo";
 
 import { AppRoot } from "@/app-root";
+import { createSyncClient } from "@/sync/sync-client";
 
+import { createPreviewAdapters } from "./adapters/preview-adapters";
+import { setOfflineSwitch } from "./adapters/preview-network";
 import { mountOfflineSwitch } from "./offline-switch";
 
 mountOfflineSwitch();
-registerRootComponent(AppRoot);
+
+const adapters = createPreviewAdapters();
+const client = createSyncClient(adapters);
+globalThis.paraph = { client, setOfflineSwitch };
+
+registerRootComponent(() => <AppRoot adapters={adapters} client={client} />);

@@ -1,6 +1,8 @@
 import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 
+import { SetupError } from "./setup-error";
+
 /** Returns the bound port, which the system chooses when `port` is 0. */
 export async function listenOnPort(server: Server, port = 0, host = "127.0.0.1"): Promise<number> {
   await once(server.listen(port, host), "listening");
@@ -21,4 +23,17 @@ export async function findFreePort(): Promise<number> {
   const port = await listenOnPort(server);
   await closeServer(server);
   return port;
+}
+
+/** Returns the port in the environment variable `variableName`, after checking that it is free. */
+export async function readPortSetting(variableName: string, defaultPort: number): Promise<number> {
+  const port = Number(process.env[variableName] ?? defaultPort);
+  const server = createServer();
+  const boundPort = await listenOnPort(server, port, "0.0.0.0").catch((cause: unknown) => {
+    throw new SetupError(`Port ${port} is not available: free it or set ${variableName}.`, {
+      cause,
+    });
+  });
+  await closeServer(server);
+  return boundPort;
 }

@@ -1,0 +1,47 @@
+import type { ChildProcess } from "node:child_process";
+import { existsSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { type NodeCommand, runNode, spawnNode, waitUntilServing } from "../processes/node-process";
+import { SetupError } from "../processes/setup-error";
+import { DEV_DIRECTORY, SERVER_DIRECTORY } from "../project-paths";
+
+/** The gateway's environment variables. */
+export type GatewaySettings = Record<string, string> & {
+  DATABASE_URL: string;
+  FILE_DIRECTORY: string;
+  PORT: string;
+};
+
+function createServerCommand(settings: GatewaySettings, args: string[]): NodeCommand {
+  if (!existsSync(path.join(SERVER_DIRECTORY, "node_modules"))) {
+    throw new SetupError("The gateway's packages are missing: run `npm ci --prefix server`.");
+  }
+  return {
+    directory: SERVER_DIRECTORY,
+    args: ["--import", "@swc-node/register/esm-register", ...args],
+    environment: {
+      LICENCE_PUBLIC_KEY: readFileSync(path.join(DEV_DIRECTORY, "licence/public-key.pem"), "utf8"),
+      BACKEND_VERSION: "5.0.0",
+      // The preview runs on another origin. A phone needs no CORS.
+      CORS_ORIGINS: "*",
+      ...settings,
+    },
+  };
+}
+
+/** Runs the administrator's command line and returns what it prints. */
+export function runGatewayCommand(settings: GatewaySettings, args: string[]): Promise<string> {
+  return runNode(createServerCommand(settings, ["src/cli.ts", ...args]));
+}
+
+export function getGatewayUrl(settings: GatewaySettings): string {
+  return `http://127.0.0.1:${settings.PORT}`;
+}
+
+export async function startGatewayProcess(settings: GatewaySettings): Promise<ChildProcess> {
+  const command = createServerCommand(settings, ["src/main.ts"]);
+  const gateway = spawnNode(command, ["ignore", "inherit", "inherit"]);
+  await waitUntilServing(gateway, `${getGatewayUrl(settings)}/health`);
+  return gateway;
+}

@@ -1,0 +1,22 @@
+import { parseArgs } from "node:util";
+
+import { DEMO_ACCOUNTS } from "../demo-organisation/accounts";
+import { deleteDevelopmentData, startDevelopmentGateway } from "../gateway/development-gateway";
+import { exitWithAnyProcess, formatAddresses, readPorts, startAppServers } from "./app-servers";
+import { runScript } from "./run-script";
+
+runScript(async () => {
+  const { values } = parseArgs({ options: { reset: { type: "boolean" } } });
+  const ports = await readPorts();
+  if (values.reset) await deleteDevelopmentData();
+
+  const gateway = await startDevelopmentGateway(ports.gateway);
+  exitWithAnyProcess([gateway, ...(await startAppServers(ports))]);
+
+  const { en, ru } = DEMO_ACCOUNTS;
+  console.log(`${formatAddresses(ports)}
+  Login in English   ${en.login} / ${en.password}
+  Login in Russian   ${ru.login} / ${ru.password}
+
+Paraph is running. Ctrl-C stops it.`);
+});
