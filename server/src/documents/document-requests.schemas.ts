@@ -5,9 +5,9 @@ import { dateTimeSchema, idSchema, sha256Schema } from "../validation/common.sch
 import { LIMITS } from "../validation/limits.js";
 import { createTextSchema, createVerbatimTextSchema } from "../validation/text.schemas.js";
 
-const fieldKeySchema = createVerbatimTextSchema(100).min(1);
+export const fieldKeySchema = createVerbatimTextSchema(100).min(1);
 // Verbatim, because the device computes fieldsHash over the values that it sent.
-const fieldValueSchema = createVerbatimTextSchema(LIMITS.fieldValueLength);
+export const fieldValueSchema = createVerbatimTextSchema(LIMITS.fieldValueLength);
 
 const reviewedDocumentSchema = z
   .object({ documentId: idSchema, versionIds: z.array(idSchema), fieldsHash: sha256Schema })

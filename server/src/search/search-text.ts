@@ -32,3 +32,7 @@ export function parseSearchQuery(query: string): SearchTerm[] {
     .slice(0, MAX_TERM_COUNT)
     .map((text) => ({ text, number: normalizeSearchNumber(text) }));
 }
+
+export function createSearchText(documentName: string, authorName: string): string {
+  return normalizeSearchText(`${documentName} ${authorName}`);
+}
