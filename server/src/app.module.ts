@@ -1,15 +1,19 @@
 import { Module } from "@nestjs/common";
 
 import { ApiKeysModule } from "./api-keys/api-keys.module.js";
+import { AssignmentsModule } from "./assignments/assignments.module.js";
 import { AuditModule } from "./audit/audit.module.js";
 import { ConfigModule } from "./config/config.module.js";
 import { DatabaseModule } from "./database/database.module.js";
 import { DeclaredRoutesController } from "./declared-routes.controller.js";
+import { DirectoriesModule } from "./directories/directories.module.js";
 import { FeedModule } from "./feed/feed.module.js";
+import { NotificationsModule } from "./notifications/notifications.module.js";
 import { OrganisationModule } from "./organisation/organisation.module.js";
 import { OutboxModule } from "./outbox/outbox.module.js";
 import { SessionsModule } from "./sessions/sessions.module.js";
 import { SyncModule } from "./sync/sync.module.js";
+import { TasksModule } from "./tasks/tasks.module.js";
 
 @Module({
   imports: [
@@ -22,6 +26,10 @@ import { SyncModule } from "./sync/sync.module.js";
     OrganisationModule,
     SessionsModule,
     ApiKeysModule,
+    DirectoriesModule,
+    NotificationsModule,
+    TasksModule,
+    AssignmentsModule,
   ],
   controllers: [DeclaredRoutesController],
 })

@@ -1,0 +1,66 @@
+import { sql } from "drizzle-orm";
+
+import { assignments, type AssignmentRow } from "../assignments/assignments.tables.js";
+import type { Transaction } from "../database/database.js";
+import { selectJsonRows } from "../database/json-rows.js";
+import { ProblemError } from "../problems/problem-error.js";
+import type { TaskResult } from "./results/results.schemas.js";
+import { listParticipantIds, type TaskRoute } from "./routes/task-route.js";
+import { taskAttachments, taskParticipants, tasks, type TaskRow } from "./tasks.tables.js";
+
+export type RouteRows = {
+  routes: TaskRoute[];
+  newTasks: TaskRow[];
+  changedTasks: TaskRow[];
+  changedAssignments: AssignmentRow[];
+  results: TaskResult[];
+};
+
+async function insertTasks(transaction: Transaction, newTasks: TaskRow[]): Promise<void> {
+  if (newTasks.length === 0) return;
+  const insertedRows = await transaction
+    .insert(tasks)
+    .select(selectJsonRows(tasks, newTasks))
+    .onConflictDoNothing()
+    .returning({ id: tasks.id });
+  const insertedIds = new Set(insertedRows.map(({ id }) => id));
+  const conflictingTask = newTasks.find(({ id }) => !insertedIds.has(id));
+  if (conflictingTask) {
+    throw new ProblemError("id_conflict", `task id ${conflictingTask.id} is already in use`);
+  }
+}
+
+/** Takes one round trip, and one more for new tasks, whatever the number of routes. */
+export async function writeRouteRows(transaction: Transaction, rows: RouteRows): Promise<void> {
+  await insertTasks(transaction, rows.newTasks);
+  const participantRows = rows.routes.flatMap((route) =>
+    listParticipantIds(route).map((employeeId) => ({ taskId: route.task.id, employeeId })),
+  );
+  const attachmentRows = rows.newTasks.flatMap(({ id, attachmentRefs }) =>
+    attachmentRefs.map((attachmentRef) => ({ taskId: id, ...attachmentRef })),
+  );
+  await transaction.execute(sql`
+    with updated_tasks as (
+      update tasks
+      set state = changed.state, performer_ids = changed."performerIds", updated_at = changed."updatedAt"
+      from (${selectJsonRows(tasks, rows.changedTasks)}) as changed
+      where tasks.id = changed.id
+    ), upserted_assignments as (
+      insert into assignments (id, task_id, performer_id, step_index, sequence_number, state, result,
+        result_comment, forwarded_to_id, is_read, received_at, completed_at)
+      ${selectJsonRows(assignments, rows.changedAssignments)}
+      on conflict (id) do update
+      set state = excluded.state, result = excluded.result, result_comment = excluded.result_comment,
+        forwarded_to_id = excluded.forwarded_to_id, is_read = excluded.is_read,
+        completed_at = excluded.completed_at
+    ), inserted_participants as (
+      insert into task_participants (task_id, employee_id)
+      ${selectJsonRows(taskParticipants, participantRows)}
+      on conflict do nothing
+    ), inserted_attachments as (
+      insert into task_attachments (task_id, kind, ref_id)
+      ${selectJsonRows(taskAttachments, attachmentRows)}
+    )
+    insert into task_results (result)
+    select * from jsonb_array_elements(${JSON.stringify(rows.results)})`);
+}
