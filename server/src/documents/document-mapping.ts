@@ -30,7 +30,7 @@ export function mapSignatureRow(row: typeof signatures.$inferSelect): Signature 
     signedAt: row.signedAt.toISOString(),
     receivedAt: row.receivedAt.toISOString(),
     valid: row.valid,
-    file: createStoredFile(row.hashSha256, row.sizeBytes),
+    file: createStoredFile(row.fileHashSha256, row.fileSizeBytes),
   };
 }
 

@@ -10,6 +10,6 @@ export function selectReferringDocumentIds(hashSha256: string | Column): SQL {
     where ${documentVersions.hashSha256} = ${hashSha256}
       or ${documentVersions.viewHashSha256} = ${hashSha256}
     union all
-    select ${signatures.documentId} from ${signatures} where ${signatures.hashSha256} = ${hashSha256}
+    select ${signatures.documentId} from ${signatures} where ${signatures.fileHashSha256} = ${hashSha256}
   )`;
 }
