@@ -7,10 +7,14 @@ import { ConfigModule } from "./config/config.module.js";
 import { DatabaseModule } from "./database/database.module.js";
 import { DeclaredRoutesController } from "./declared-routes.controller.js";
 import { DirectoriesModule } from "./directories/directories.module.js";
+import { DocumentTypesModule } from "./document-types/document-types.module.js";
+import { DocumentsModule } from "./documents/documents.module.js";
 import { FeedModule } from "./feed/feed.module.js";
+import { FilesModule } from "./files/files.module.js";
 import { NotificationsModule } from "./notifications/notifications.module.js";
 import { OrganisationModule } from "./organisation/organisation.module.js";
 import { OutboxModule } from "./outbox/outbox.module.js";
+import { SearchModule } from "./search/search.module.js";
 import { SessionsModule } from "./sessions/sessions.module.js";
 import { SyncModule } from "./sync/sync.module.js";
 import { TasksModule } from "./tasks/tasks.module.js";
@@ -26,6 +30,10 @@ import { TasksModule } from "./tasks/tasks.module.js";
     OrganisationModule,
     SessionsModule,
     ApiKeysModule,
+    DocumentTypesModule,
+    FilesModule,
+    DocumentsModule,
+    SearchModule,
     DirectoriesModule,
     NotificationsModule,
     TasksModule,

@@ -61,7 +61,7 @@ describe("creating a document", () => {
     ["amount", { subject: "Steel", amount: "1,5" }],
     ["validUntil", { subject: "Steel", validUntil: "2027-02-30" }],
     ["party", { subject: "Steel", party: "unknown-record" }],
-    ["constructor", { subject: "Steel", constructor: "x" }],
+    ["colour", { subject: "Steel", colour: "Grey" }],
   ])("names the invalid field %s", async (field, fields) => {
     const response = await sendDocument(author, { ...(await uploadVersion(author)), fields });
 
