@@ -24,7 +24,9 @@ export const certificates = pgTable(
   "certificates",
   {
     ...certificateColumns,
-    employeeId: idColumn().notNull().references(() => employees.id),
+    employeeId: idColumn()
+      .notNull()
+      .references(() => employees.id),
     location: text({ enum: ["server", "device"] }).notNull(),
     /** Null for a server certificate and for one whose key is in a vendor's provider. */
     deviceId: idColumn(),

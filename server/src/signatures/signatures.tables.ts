@@ -9,11 +9,19 @@ export const signatures = pgTable(
   "signatures",
   {
     id: idColumn().primaryKey(),
-    documentId: idColumn().notNull().references(() => documents.id),
-    versionId: idColumn().notNull().references(() => documentVersions.id),
-    signerId: idColumn().notNull().references(() => employees.id),
+    documentId: idColumn()
+      .notNull()
+      .references(() => documents.id),
+    versionId: idColumn()
+      .notNull()
+      .references(() => documentVersions.id),
+    signerId: idColumn()
+      .notNull()
+      .references(() => employees.id),
     kind: text({ enum: ["approval", "endorsement"] }).notNull(),
-    certThumbprint: idColumn().notNull().references(() => certificates.thumbprint),
+    certThumbprint: idColumn()
+      .notNull()
+      .references(() => certificates.thumbprint),
     certOwner: text().notNull(),
     certIssuer: text().notNull(),
     certValidTo: timestampColumn().notNull(),
