@@ -35,6 +35,12 @@ CREATE TABLE "audit_events" (
 	"details" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_counters" (
+	"key_hash" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "certificate_authorities" (
 	"thumbprint" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"owner" text NOT NULL,

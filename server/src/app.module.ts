@@ -3,14 +3,18 @@ import { Module } from "@nestjs/common";
 import { ApiKeysModule } from "./api-keys/api-keys.module.js";
 import { AssignmentsModule } from "./assignments/assignments.module.js";
 import { AuditModule } from "./audit/audit.module.js";
+import { AuthModule } from "./auth/auth.module.js";
 import { ConfigModule } from "./config/config.module.js";
 import { DatabaseModule } from "./database/database.module.js";
 import { DeclaredRoutesController } from "./declared-routes.controller.js";
+import { DevicesModule } from "./devices/devices.module.js";
 import { DirectoriesModule } from "./directories/directories.module.js";
 import { DocumentTypesModule } from "./document-types/document-types.module.js";
 import { DocumentsModule } from "./documents/documents.module.js";
+import { EmployeesModule } from "./employees/employees.module.js";
 import { FeedModule } from "./feed/feed.module.js";
 import { FilesModule } from "./files/files.module.js";
+import { LicencesModule } from "./licences/licences.module.js";
 import { NotificationsModule } from "./notifications/notifications.module.js";
 import { OrganisationModule } from "./organisation/organisation.module.js";
 import { OutboxModule } from "./outbox/outbox.module.js";
@@ -18,6 +22,7 @@ import { SearchModule } from "./search/search.module.js";
 import { SessionsModule } from "./sessions/sessions.module.js";
 import { SyncModule } from "./sync/sync.module.js";
 import { TasksModule } from "./tasks/tasks.module.js";
+import { VersionModule } from "./version/version.module.js";
 
 @Module({
   imports: [
@@ -30,6 +35,11 @@ import { TasksModule } from "./tasks/tasks.module.js";
     OrganisationModule,
     SessionsModule,
     ApiKeysModule,
+    LicencesModule,
+    VersionModule,
+    EmployeesModule,
+    DevicesModule,
+    AuthModule,
     DocumentTypesModule,
     FilesModule,
     DocumentsModule,

@@ -7,13 +7,19 @@ import { ApiKeysModule } from "./api-keys/api-keys.module.js";
 import { AppModule } from "./app.module.js";
 import { AccessGuard } from "./auth/access.guard.js";
 import { Configuration } from "./config/configuration.js";
+import { EventsModule } from "./events/events.module.js";
+import { HealthModule } from "./health/health.module.js";
 import { createLoggerOptions } from "./http/logger-options.js";
+import { MetricsModule } from "./metrics/metrics.module.js";
 
 /** The application with what only a running server needs. The command line uses AppModule alone. */
 @Module({
   imports: [
     AppModule,
     ApiKeysModule,
+    EventsModule,
+    HealthModule,
+    MetricsModule,
     LoggerModule.forRootAsync({ useFactory: createLoggerOptions, inject: [Configuration] }),
     ScheduleModule.forRoot(),
   ],

@@ -27,6 +27,10 @@ export function AppController(path = ""): ClassDecorator {
   return applyDecorators(Controller(path), ApiTags("app"), ApiBearerAuth("session"));
 }
 
+export function PublicAppController(path: string): ClassDecorator {
+  return applyDecorators(Controller(path), Public(), ApiTags("app"));
+}
+
 export function IntegrationController(path = ""): ClassDecorator {
   return applyDecorators(
     Controller(`integration/${path}`),

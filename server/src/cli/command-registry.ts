@@ -3,6 +3,12 @@ import type { Command } from "commander";
 /** Only the command that is run gets imported, which keeps start-up short. */
 export const COMMAND_LOADERS: Record<string, () => Promise<{ command: Command }>> = {
   migrate: () => import("../database/commands/migrate.command.js"),
+  "licence:issue": () => import("../licences/commands/licence-issue.command.js"),
+  "licence:install": () => import("../licences/commands/licence-install.command.js"),
+  "device:list": () => import("../devices/commands/device-list.command.js"),
+  "provider-licence:assign": () => import("../devices/commands/provider-licence-assign.command.js"),
+  "provider-licence:release": () =>
+    import("../devices/commands/provider-licence-release.command.js"),
   "api-key:create": () => import("../api-keys/commands/api-key-create.command.js"),
   "document:inspect": () => import("../formalized/commands/document-inspect.command.js"),
   "epoch:rotate": () => import("../organisation/commands/epoch-rotate.command.js"),

@@ -1,10 +1,10 @@
 import { Global, Logger, Module, type OnApplicationShutdown } from "@nestjs/common";
-import { drizzle } from "drizzle-orm/node-postgres";
 import { Pool } from "pg";
 
 import { Configuration } from "../config/configuration.js";
 import { createConnectionOptions } from "./connection.js";
 import { Database } from "./database.js";
+import { createPooledDatabase } from "./pooled-database.js";
 
 function createPool({ settings }: Configuration): Pool {
   const logger = new Logger("Database");
@@ -26,11 +26,7 @@ function createPool({ settings }: Configuration): Pool {
 @Module({
   providers: [
     { provide: Pool, useFactory: createPool, inject: [Configuration] },
-    {
-      provide: Database,
-      useFactory: (pool: Pool): Database => drizzle(pool, { casing: "snake_case" }),
-      inject: [Pool],
-    },
+    { provide: Database, useFactory: createPooledDatabase, inject: [Pool] },
   ],
   exports: [Database, Pool],
 })

@@ -21,3 +21,5 @@ export const devices = pgTable(
   },
   (table) => [index("devices_employee_index").on(table.employeeId)],
 );
+
+export type DeviceRow = typeof devices.$inferSelect;

@@ -15,3 +15,9 @@ export const employees = pgTable("employees", {
   oneTimePasswordHash: text(),
   createdAt: timestampColumn().notNull().defaultNow(),
 });
+
+export type EmployeeRow = typeof employees.$inferSelect;
+export type EmployeeProfile = Omit<
+  EmployeeRow,
+  "passwordHash" | "oneTimePasswordHash" | "createdAt"
+>;

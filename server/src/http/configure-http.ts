@@ -9,6 +9,7 @@ import helmet from "helmet";
 import { Logger } from "nestjs-pino";
 
 import { Configuration } from "../config/configuration.js";
+import { MetricsService } from "../metrics/metrics.service.js";
 import { ProblemFilter } from "../problems/problem.filter.js";
 import { createValidationProblem } from "../problems/validation-problem.js";
 import { createBodyParser } from "./body-parsers.js";
@@ -49,6 +50,7 @@ export function configureHttp(application: NestExpressApplication): void {
     });
   }
   application.use(
+    application.get(MetricsService).createRequestTimer(),
     helmet(),
     forbidCaching,
     compression({ filter: isCompressible, level: constants.Z_BEST_SPEED }),

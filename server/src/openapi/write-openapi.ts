@@ -4,8 +4,7 @@ import { NestFactory } from "@nestjs/core";
 import { DocumentBuilder, SwaggerModule } from "@nestjs/swagger";
 import { z } from "zod";
 
-import { AppModule } from "../app.module.js";
-import "../events/events.schemas.js";
+import { ServerModule } from "../server.module.js";
 import { GATEWAY_VERSION } from "../version/gateway-version.js";
 
 /** `format` already states this rule, and a generated client would check it twice. */
@@ -40,7 +39,7 @@ function convertRouteSchema(schema: unknown): { schema: object } | undefined {
   return { schema: inlineSchema };
 }
 
-const application = await NestFactory.create(AppModule, { preview: true, logger: ["error"] });
+const application = await NestFactory.create(ServerModule, { preview: true, logger: ["error"] });
 const baseDocument = new DocumentBuilder()
   .setTitle("Paraph gateway")
   .setVersion(GATEWAY_VERSION)

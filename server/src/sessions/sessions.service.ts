@@ -5,6 +5,7 @@ import { and, eq, lt, notExists, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Caller } from "../auth/caller.js";
 import { createToken, hashToken } from "../auth/tokens.js";
 import { Configuration } from "../config/configuration.js";
+import { isAnyOf } from "../database/array-parameters.js";
 import { Database } from "../database/database.js";
 import { devices } from "../devices/devices.tables.js";
 import type { WriteContext } from "../feed/write-context.js";
@@ -60,6 +61,14 @@ export class SessionsService {
         .where(and(eq(sessions.tokenHash, tokenHash), IS_LIVE_SESSION));
     }
     return { employeeId: session.employeeId, deviceId: session.deviceId };
+  }
+
+  async filterLiveTokenHashes(tokenHashes: readonly string[]): Promise<Set<string>> {
+    const rows = await this.database
+      .select({ tokenHash: sessions.tokenHash })
+      .from(sessions)
+      .where(and(isAnyOf(sessions.tokenHash, tokenHashes), IS_LIVE_SESSION));
+    return new Set(rows.map((row) => row.tokenHash));
   }
 
   /** Ends the live sessions that match `condition` and closes their sockets. */

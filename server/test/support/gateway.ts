@@ -11,16 +11,17 @@ import supertest from "supertest";
 
 import { ApiKeysService } from "../../src/api-keys/api-keys.service.js";
 import { CLI_ACTOR } from "../../src/audit/actor.js";
+import { sessionSchema } from "../../src/auth/auth.schemas.js";
 import { Configuration } from "../../src/config/configuration.js";
 import { Database } from "../../src/database/database.js";
 import { migrateDatabase } from "../../src/database/migration.js";
-import { devices } from "../../src/devices/devices.tables.js";
 import type { EmployeeInput } from "../../src/employees/employees.schemas.js";
-import { employees } from "../../src/employees/employees.tables.js";
-import { ChangeFeed } from "../../src/feed/change-feed.js";
+import { EmployeesService } from "../../src/employees/employees.service.js";
 import { configureHttp, HTTP_APPLICATION_OPTIONS } from "../../src/http/configure-http.js";
+import type { Licence } from "../../src/licences/licence-file.js";
+import { LicencesService } from "../../src/licences/licences.service.js";
 import { ServerModule } from "../../src/server.module.js";
-import { SessionsService } from "../../src/sessions/sessions.service.js";
+import { issueLicence, LICENCE_PUBLIC_KEY } from "./licence.js";
 import { buildTemporaryDatabaseUrl, dropDatabase } from "./temporary-database.js";
 import { TestUser, type HttpMethod, type TestEmployee } from "./test-user.js";
 
@@ -63,32 +64,40 @@ export class TestGateway {
     return this.request(method, path).auth(this.apiKey, { type: "bearer" });
   }
 
+  async installLicence(overrides: Partial<Licence> = {}) {
+    await this.get(LicencesService).installLicence(await issueLicence(overrides), CLI_ACTOR);
+  }
+
   async createEmployee(overrides: Partial<EmployeeInput> = {}): Promise<TestEmployee> {
     const id = overrides.id ?? randomUUID();
-    const { initialPassword, ...employee } = {
+    const input = {
       id,
-      login: id,
+      login: id.toLowerCase(),
       name: "Anna Smirnova",
       department: "Legal",
       initialPassword: "correct horse",
       ...overrides,
     };
-    await this.database.insert(employees).values(employee);
-    return { id, login: employee.login, name: employee.name, password: initialPassword };
+    await this.get(EmployeesService).upsertEmployees([input], CLI_ACTOR);
+    return { id, login: input.login, name: input.name, password: input.initialPassword };
+  }
+
+  requestSignIn(
+    { login, password, newPassword }: { login: string; password: string; newPassword?: string },
+    deviceId: string = randomUUID(),
+  ) {
+    const device = { id: deviceId, platform: "ios", model: "iPhone 15", appVersion: "1.0.0" };
+    return this.request("post", "/auth/login").send({
+      login,
+      password,
+      newPassword: newPassword ?? null,
+      device,
+    });
   }
 
   async signIn(employee: TestEmployee, deviceId: string = randomUUID()) {
-    await this.database.insert(devices).values({
-      id: deviceId,
-      employeeId: employee.id,
-      platform: "ios",
-      model: "iPhone 15",
-      appVersion: "1.0.0",
-    });
-    const token = await this.get(ChangeFeed).runTransaction((context) =>
-      this.get(SessionsService).startSession(context, { employeeId: employee.id, deviceId }),
-    );
-    return new TestUser(this.url, employee, deviceId, token);
+    const response = await this.requestSignIn(employee, deviceId).expect(200);
+    return new TestUser(this.url, employee, deviceId, sessionSchema.parse(response.body).token);
   }
 
   async createUser(overrides: Partial<EmployeeInput> = {}) {
@@ -101,12 +110,14 @@ export function useGateway(settings: Record<string, string> = {}) {
   const gateway = new TestGateway({
     DATABASE_URL: buildTemporaryDatabaseUrl(),
     LOG_LEVEL: process.env.LOG_LEVEL ?? "error",
+    LICENCE_PUBLIC_KEY,
     ...settings,
   });
   beforeAll(async () => {
     gateway.environment.FILE_DIRECTORY = await mkdtemp(join(tmpdir(), "paraph-files-"));
     await migrateDatabase(gateway.environment.DATABASE_URL);
     await gateway.start();
+    await gateway.installLicence();
   });
   afterAll(async () => {
     try {

@@ -1,0 +1,12 @@
+import { Module } from "@nestjs/common";
+
+import { EmployeeAccessService } from "./employee-access.service.js";
+import { EmployeesIntegrationController } from "./employees-integration.controller.js";
+import { EmployeesService } from "./employees.service.js";
+
+@Module({
+  controllers: [EmployeesIntegrationController],
+  providers: [EmployeesService, EmployeeAccessService],
+  exports: [EmployeesService, EmployeeAccessService],
+})
+export class EmployeesModule {}
