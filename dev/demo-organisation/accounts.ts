@@ -1,7 +1,16 @@
-export const DEMO_ORGANISATION_NAME = "Northgate Engineering";
+export const DEMO_ORGANISATION_NAME = "Vektor Group";
+
+type DemoAccount = { id: string; login: string; password: string };
+
+function buildAccount(login: string): DemoAccount {
+  return { id: login, login, password: "paraph-demo" };
+}
 
 /** The test logins: one employee works in English and one in Russian. */
-export const DEMO_ACCOUNTS = {
-  en: { id: "anna-reed", login: "anna", password: "paraph-demo" },
-  ru: { id: "irina-volkova", login: "irina", password: "paraph-demo" },
+export const DEMO_ACCOUNTS = { en: buildAccount("a.belova"), ru: buildAccount("i.semenov") };
+
+/** Each shares routes with the account of the same language, to try them from both sides. */
+export const COLLEAGUE_ACCOUNTS = {
+  en: buildAccount("m.kuznetsova"),
+  ru: buildAccount("t.orekhova"),
 };

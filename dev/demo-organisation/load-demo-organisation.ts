@@ -1,70 +1,28 @@
 import type { GatewayAdmin } from "../gateway/gateway-admin";
-import { DEMO_ACCOUNTS } from "./accounts";
-
-const HOUR_MS = 60 * 60 * 1000;
-
-function getDateTime(hoursFromNow: number): string {
-  return new Date(Date.now() + hoursFromNow * HOUR_MS).toISOString();
-}
+import { COLLEAGUE_ACCOUNTS, DEMO_ACCOUNTS } from "./accounts";
+import { uploadDemoDocument } from "./demo-document";
+import { documentTypes } from "./document-types";
+import { employees } from "./employees";
+import { headOffice } from "./head-office/head-office";
+import { notices } from "./notices";
+import { records } from "./records";
+import { uralBranch } from "./ural-branch/ural-branch";
 
 /** Uses only `/integration` and the command line, and may run twice on one database. */
 export async function loadDemoOrganisation({ integration }: GatewayAdmin): Promise<void> {
-  const { en: anna, ru: irina } = DEMO_ACCOUNTS;
-  await integration.putEmployees([
-    {
-      id: anna.id,
-      login: anna.login,
-      initialPassword: anna.password,
-      name: "Anna Reed",
-      department: "Finance",
-    },
-    {
-      id: irina.id,
-      login: irina.login,
-      initialPassword: irina.password,
-      name: "Ирина Волкова",
-      department: "Финансовый отдел",
-    },
-    { id: "mark-ellis", login: "mark", name: "Mark Ellis", department: "Procurement" },
-    { id: "pavel-orlov", login: "pavel", name: "Павел Орлов", department: "Отдел закупок" },
-  ]);
-  const english = { authorId: "mark-ellis", performerIds: [anna.id] };
-  const russian = { authorId: "pavel-orlov", performerIds: [irina.id] };
-  await integration.putTasks([
-    {
-      ...english,
-      id: "en-contract",
-      kind: "approval",
-      subject: "Approve the steel supply contract",
-      deadline: getDateTime(3),
-    },
-    {
-      ...english,
-      id: "en-report",
-      subject: "Send the quarterly cash report",
-      deadline: getDateTime(-30),
-      createdAt: getDateTime(-96),
-    },
-    { ...english, id: "en-policy", kind: "review", subject: "Read the new travel policy" },
-    {
-      ...russian,
-      id: "ru-contract",
-      kind: "approval",
-      subject: "Согласовать договор поставки металлопроката",
-      deadline: getDateTime(3),
-    },
-    {
-      ...russian,
-      id: "ru-report",
-      subject: "Отправить квартальный отчёт о движении средств",
-      deadline: getDateTime(-30),
-      createdAt: getDateTime(-96),
-    },
-    {
-      ...russian,
-      id: "ru-policy",
-      kind: "review",
-      subject: "Ознакомиться с положением о командировках",
-    },
-  ]);
+  const accounts = [...Object.values(DEMO_ACCOUNTS), ...Object.values(COLLEAGUE_ACCOUNTS)];
+  await integration.putEmployees(
+    employees.map((employee) => ({
+      ...employee,
+      initialPassword: accounts.find(({ id }) => id === employee.id)?.password,
+    })),
+  );
+  await integration.putRecords(records);
+  await integration.putDocumentTypes(documentTypes);
+  for (const { documents, tasks } of [headOffice, uralBranch]) {
+    const uploads = documents.map((document) => uploadDemoDocument(integration, document));
+    await integration.putDocuments(await Promise.all(uploads));
+    await integration.putTasks(tasks);
+  }
+  await integration.putNotices(notices);
 }

@@ -1,0 +1,1 @@
+<h1>Budget for the first quarter</h1><p>Operating costs are planned at <strong>61.0 million roubles</strong>.</p><h2>What changes</h2><ul><li><p>Rent rises by 3.4 million with the Domodedovo warehouse.</p></li><li><p>Freight rises by 1.4 million under the new tariffs.</p></li></ul>
