@@ -1,6 +1,6 @@
 import { parseArgs } from "node:util";
 
-import { DEMO_ACCOUNTS } from "../demo-organisation/accounts";
+import { COLLEAGUE_ACCOUNTS, DEMO_ACCOUNTS } from "../demo-organisation/accounts";
 import { deleteDevelopmentData, startDevelopmentGateway } from "../gateway/development-gateway";
 import { exitWithAnyProcess, formatAddresses, readPorts, startAppServers } from "./app-servers";
 import { runScript } from "./run-script";
@@ -17,6 +17,7 @@ runScript(async () => {
   console.log(`${formatAddresses(ports)}
   Login in English   ${en.login} / ${en.password}
   Login in Russian   ${ru.login} / ${ru.password}
+  Their colleagues   ${COLLEAGUE_ACCOUNTS.en.login}, ${COLLEAGUE_ACCOUNTS.ru.login} (same password)
 
 Paraph is running. Ctrl-C stops it.`);
 });

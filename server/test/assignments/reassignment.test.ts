@@ -1,14 +1,30 @@
 import { ReassignmentService } from "../../src/assignments/reassignment.service.js";
 import { CLI_ACTOR } from "../../src/audit/actor.js";
-import type { TestUser } from "../support/test-user.js";
 import { useGateway } from "../support/gateway.js";
-import { buildTaskItem, createUsers, decideTask, getOpenAssignment, pullTask, startTask } from "../tasks/task-actions.js";
+import type { TestUser } from "../support/test-user.js";
+import {
+  buildTaskItem,
+  createUsers,
+  decideTask,
+  getOpenAssignment,
+  pullTask,
+  startTask,
+} from "../tasks/task-actions.js";
 
 const gateway = useGateway();
 
 function deactivateEmployees(...users: TestUser[]) {
-  const employees = users.map(({ id, login, name }) => ({ id, login, name, department: "Legal", active: false }));
-  return gateway.requestIntegration("put", "/integration/employees").send({ employees }).expect(200);
+  const employees = users.map(({ id, login, name }) => ({
+    id,
+    login,
+    name,
+    department: "Legal",
+    active: false,
+  }));
+  return gateway
+    .requestIntegration("put", "/integration/employees")
+    .send({ employees })
+    .expect(200);
 }
 
 const reassignWork = (employee: { id: string }, successor: { id: string }) =>
@@ -28,18 +44,27 @@ it("gives an open assignment to the successor", async () => {
 
 it("gives an unreached step to the successor and keeps a decided one", async () => {
   const [author, performer, colleague, successor] = await createUsers(gateway, 4);
-  const taskId = await startTask(author, [performer, colleague, performer], { routing: "sequential" });
+  const taskId = await startTask(author, [performer, colleague, performer], {
+    routing: "sequential",
+  });
   await decideTask(performer, taskId);
 
   await reassignWork(performer, successor);
 
-  expect((await pullTask(author, taskId))?.performerIds).toEqual([performer.id, colleague.id, successor.id]);
+  expect((await pullTask(author, taskId))?.performerIds).toEqual([
+    performer.id,
+    colleague.id,
+    successor.id,
+  ]);
 });
 
 it("counts forwarded and unreached steps but not decided ones", async () => {
   const [author, performer] = await createUsers(gateway, 2);
   await startTask(author, [author, performer], { routing: "sequential" });
-  await decideTask(author, await startTask(author, [author]), { result: "forwarded", forwardedToId: performer.id });
+  await decideTask(author, await startTask(author, [author]), {
+    result: "forwarded",
+    forwardedToId: performer.id,
+  });
   await decideTask(performer, await startTask(author, [author, performer]));
 
   expect(await gateway.get(ReassignmentService).countWaitingTasks(performer.id)).toBe(2);
@@ -49,7 +74,9 @@ it("refuses an inactive successor", async () => {
   const performer = await gateway.createEmployee();
   const successor = await gateway.createEmployee({ active: false });
 
-  await expect(reassignWork(performer, successor)).rejects.toMatchObject({ code: "performer_inactive" });
+  await expect(reassignWork(performer, successor)).rejects.toMatchObject({
+    code: "performer_inactive",
+  });
 });
 
 it("returns the step of an employee whom the back end deactivates to the author", async () => {
