@@ -10,6 +10,7 @@ import { DocumentsController } from "./documents.controller.js";
 import { DocumentsService } from "./documents.service.js";
 import { DocumentCardService } from "./editing/document-card.service.js";
 import { DocumentContentService } from "./editing/document-content.service.js";
+import { markDocument } from "./editing/document-marks.js";
 import { DocumentImportService } from "./import/document-import.service.js";
 
 @Module({
@@ -46,8 +47,6 @@ export class DocumentsModule implements OnModuleInit {
     outboxService.registerHandler("document", "delete", (...item) =>
       cardService.deleteDocument(...item),
     );
-    outboxService.registerHandler("documentMark", "update", (...item) =>
-      cardService.markDocument(...item),
-    );
+    outboxService.registerHandler("documentMark", "update", markDocument);
   }
 }

@@ -1,4 +1,5 @@
-import { mkdir, readdir, rm, stat } from "node:fs/promises";
+import { statSync } from "node:fs";
+import { mkdir, readdir, rm } from "node:fs/promises";
 import path from "node:path";
 
 import { Injectable } from "@nestjs/common";
@@ -71,11 +72,9 @@ export class FilePurgeService {
     await mkdir(this.fileStore.temporaryDirectory, { recursive: true });
     for (const fileName of await readdir(this.fileStore.temporaryDirectory)) {
       const filePath = path.join(this.fileStore.temporaryDirectory, fileName);
-      // An upload that finishes meanwhile renames its file away, and then stat fails.
-      const [result] = await Promise.allSettled([stat(filePath)]);
-      if (result.status === "fulfilled" && result.value.mtimeMs < cutoffMs) {
-        await rm(filePath, { force: true });
-      }
+      // An upload that finishes meanwhile renames its file away.
+      const stats = statSync(filePath, { throwIfNoEntry: false });
+      if (stats && stats.mtimeMs < cutoffMs) await rm(filePath, { force: true });
     }
   }
 }

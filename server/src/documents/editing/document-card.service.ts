@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import { and, eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { AuditService } from "../../audit/audit.service.js";
 import type { Caller } from "../../auth/caller.js";
@@ -7,20 +7,18 @@ import { validateFieldWrites } from "../../document-types/field-validation.js";
 import type { WriteContext } from "../../feed/write-context.js";
 import { ProblemError } from "../../problems/problem-error.js";
 import { createSearchText } from "../../search/search-text.js";
-import { isReadableBy } from "../access/read-access.js";
 import { lockAuthorNames } from "../author-names.js";
 import type {
   DeleteDocumentRequest,
   EditDocumentFieldsRequest,
-  MarkDocumentRequest,
 } from "../document-requests.schemas.js";
 import { DocumentsService } from "../documents.service.js";
-import { documents, documentSubscriptions } from "../documents.tables.js";
+import { documents } from "../documents.tables.js";
 import { mergeFieldValues } from "../field-values.js";
 import { assertEditable } from "./editable-document.js";
 import { resolveFieldChanges } from "./field-changes.js";
 
-/** The outbox items that change a document's card: fields, deletion and the reader's marks. */
+/** The outbox items that change a document's card: field edits and deletion. */
 @Injectable()
 export class DocumentCardService {
   constructor(
@@ -87,37 +85,5 @@ export class DocumentCardService {
       targetType: "document",
       targetId: documentId,
     });
-  }
-
-  /** A mark on a document that is gone or unreadable has no effect: there is nothing to recover. */
-  async markDocument(
-    context: WriteContext,
-    { employeeId }: Caller,
-    { entityId: documentId, payload }: MarkDocumentRequest,
-  ): Promise<void> {
-    // A writer that is publishing the document must either see this subscription or commit first.
-    const [document] = await context.transaction
-      .select({ id: documents.id })
-      .from(documents)
-      .where(and(eq(documents.id, documentId), isReadableBy(employeeId)))
-      .for("share");
-    if (!document) return;
-    // A device clock that runs ahead must not pin the document to the top of Recent.
-    const lastOpenedAt =
-      payload.openedAt === null
-        ? null
-        : new Date(Math.min(Date.parse(payload.openedAt), Date.now()));
-    const favourite = payload.favourite ?? undefined;
-    await context.transaction
-      .insert(documentSubscriptions)
-      .values({ documentId, employeeId, favourite, lastOpenedAt })
-      .onConflictDoUpdate({
-        target: [documentSubscriptions.documentId, documentSubscriptions.employeeId],
-        set: {
-          favourite,
-          lastOpenedAt: sql`greatest(${documentSubscriptions.lastOpenedAt}, excluded.last_opened_at)`,
-        },
-      });
-    context.recordChange({ entity: "documents", id: documentId, employeeIds: [employeeId] });
   }
 }
