@@ -5,6 +5,7 @@ import { SoftwareCertStore } from "@/platform/software-cert-store/software-cert-
 import { systemClock } from "@/platform/system-clock";
 
 import { version } from "../../package.json";
+import { previewAppearance } from "./appearance";
 import { browserExternalApps } from "./external-apps";
 import { browserFilePicker } from "./file-picker";
 import { createBrowserFileStorage } from "./file-storage";
@@ -33,6 +34,7 @@ export function createPreviewAdapters(): Adapters {
     },
     crashReporter: { reportError: (error) => console.error(error) },
     haptics: { playFeedback: () => undefined },
+    appearance: previewAppearance,
     createCertStore: (getAccount) => new SoftwareCertStore(adapters, getAccount),
   };
   return adapters;

@@ -1,3 +1,4 @@
+import type { SystemAppearance } from "./appearance";
 import type { CertStoreFactory } from "./cert-store";
 import type { ExternalApps } from "./external-apps";
 import type { FilePicker } from "./file-picker";
@@ -52,5 +53,6 @@ export type Adapters = {
   deviceInfo: DeviceInfo;
   crashReporter: CrashReporter;
   haptics: Haptics;
+  appearance: SystemAppearance;
   createCertStore: CertStoreFactory;
 };

@@ -21,13 +21,17 @@ export function useRowPadding(): number {
   return use(RowPaddingContext);
 }
 
-type CardProps = { children: ReactNode; dividerInset?: DividerInset };
+type CardProps = { children: ReactNode; dividerInset?: DividerInset; tone?: "neutral" | "danger" };
 
 /** An outlined group of rows, with a divider between its direct children. */
-export function Card({ children, dividerInset = "margin" }: CardProps): ReactElement {
+export function Card({
+  children,
+  dividerInset = "margin",
+  tone = "neutral",
+}: CardProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, tone === "danger" && styles.danger]}>
       <RowPaddingContext value={spacing.md}>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={isValidElement(child) ? child.key : index}>
@@ -48,5 +52,6 @@ export function CardSection({ children }: { children: ReactNode }): ReactElement
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderWidth: 1, borderColor: colors.border, borderRadius: radii.lg, overflow: "hidden" },
+  danger: { borderColor: colors.danger },
   section: { gap: 2, padding: spacing.md },
 }));

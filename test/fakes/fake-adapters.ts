@@ -29,6 +29,7 @@ function createDefaultAdapters() {
     deviceInfo: { platform: "ios", model: "Test phone", appVersion: "0.1.0", isHttpAllowed: true },
     crashReporter: { reportError: jest.fn() },
     haptics: { playFeedback: jest.fn() },
+    appearance: { setTheme: jest.fn() },
     createCertStore: (getAccount): CertStore => new FakeCertStore(getAccount),
   } satisfies Adapters;
 }

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import type { Adapters } from "../adapters";
 import { SoftwareCertStore } from "../software-cert-store/software-cert-store";
 import { systemClock } from "../system-clock";
+import { deviceAppearance } from "./appearance";
 import { readBuildSettings } from "./build-settings";
 import { startCrashReporter } from "./crash-reporter";
 import { deviceExternalApps } from "./external-apps";
@@ -35,6 +36,7 @@ export function createDeviceAdapters(): Adapters {
     },
     crashReporter,
     haptics: createDeviceHaptics(crashReporter),
+    appearance: deviceAppearance,
     createCertStore: (getAccount) => new SoftwareCertStore(adapters, getAccount),
   };
   return adapters;

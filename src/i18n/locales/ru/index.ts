@@ -5,3 +5,8 @@ export { attachments } from "./attachments";
 export { taskRoute } from "./task-route";
 export { assignments } from "./assignments";
 export { inbox } from "./inbox";
+export { errors } from "./errors";
+export { sync } from "./sync";
+export { connect } from "./connect";
+export { profile } from "./profile";
+export { shell } from "./shell";

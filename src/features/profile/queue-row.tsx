@@ -1,0 +1,75 @@
+import CloudUploadIcon from "@hugeicons/core-free-icons/CloudUploadIcon";
+import { router, type Href } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FailedItem, needsReview } from "@/features/sync-status/failed-item";
+import { getItemTitle } from "@/features/sync-status/item-title";
+import { useTranslation } from "@/i18n";
+import { useFormatters } from "@/i18n/formatters";
+import { useAppSelector } from "@/state/app-state-provider";
+import { useNow } from "@/state/use-now";
+import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
+import { isFailedItem, type OutboxItem } from "@/sync/outbox/outbox-item";
+import { spacing } from "@/theme/tokens";
+import { Icon } from "@/ui/icon";
+import { Text } from "@/ui/text";
+
+const COUNTDOWN_INTERVAL_MS = 1000;
+
+function getReviewHref(item: OutboxItem): Href {
+  const assignmentId = item.entity === "signature" ? item.payload.assignmentId : null;
+  if (item.entity === "assignment" || assignmentId !== null) {
+    return { pathname: "/assignment/[id]", params: { id: assignmentId ?? item.entityId } };
+  }
+  const id = item.entity === "signature" ? item.payload.documentId : item.entityId;
+  return { pathname: "/document/[id]", params: { id } };
+}
+
+export function QueueRow({ item }: { item: OutboxItem }): ReactElement {
+  const { t } = useTranslation();
+  if (isFailedItem(item)) {
+    const reviewAction = {
+      label: t("sync.review"),
+      onPress: () => router.push(getReviewHref(item)),
+    };
+    return <FailedItem item={item} action={needsReview(item) ? reviewAction : undefined} />;
+  }
+  return (
+    <View accessible style={styles.row}>
+      <Icon icon={CloudUploadIcon} size={20} color="textSecondary" />
+      <View style={styles.texts}>
+        <Text variant="small" numberOfLines={3}>
+          {getItemTitle(item, t)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          <WaitReason nextAttemptAt={item.nextAttemptAt} />
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function WaitReason({ nextAttemptAt }: { nextAttemptAt: string | null }): ReactElement | string {
+  const { t } = useTranslation();
+  const { connection, problem } = useAppSelector(selectSyncStatus);
+  if (problem === "sessionExpired") return t("profile.waitingForSignIn");
+  if (connection === "offline") return t("profile.waitingForConnection");
+  return nextAttemptAt === null ? (
+    t("profile.waitingToSend")
+  ) : (
+    <Countdown nextAttemptAt={nextAttemptAt} />
+  );
+}
+
+function Countdown({ nextAttemptAt }: { nextAttemptAt: string }): string {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const delayMs = Date.parse(nextAttemptAt) - useNow(COUNTDOWN_INTERVAL_MS).getTime();
+  return t("profile.nextAttempt", { duration: formatDuration(delayMs) });
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import LockPasswordIcon from "@hugeicons/core-free-icons/LockPasswordIcon";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { useTranslation } from "@/i18n";
+import { SettingsRow } from "@/ui/settings-row";
+
+import { LanguageRow, ThemeRow } from "./preference-rows";
+import { SignOutRow } from "./sign-out-row";
+
+export function SettingsList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <LanguageRow />
+      <ThemeRow />
+      <SettingsRow
+        icon={LockPasswordIcon}
+        label={t("profile.password.title")}
+        onPress={() => router.push("/settings/password")}
+      />
+      <SignOutRow />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, type ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { useAppSelector } from "@/state/app-state-provider";
+import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
+import { fontFamilies } from "@/theme/tokens";
+import { SideInsets } from "@/ui/side-insets";
+import { SnackbarHost } from "@/ui/snackbar";
+
+import { StorageFailureScreen } from "./failure-screens";
+import { PreferencesProvider } from "./preferences-provider";
+import { QueryProvider } from "./query-provider";
+import { RootNavigator } from "./root-navigator";
+import { useSyncTriggers } from "./use-sync-triggers";
+
+const FONT_FILES = {
+  [fontFamilies.regular]: require("../../../assets/fonts/Inter-Regular.ttf"),
+  [fontFamilies.medium]: require("../../../assets/fonts/Inter-Medium.ttf"),
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactElement | null {
+  // When the fonts fail to load, the system font is used.
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const loadPhase = useAppSelector((state) => selectSyncStatus(state).loadPhase);
+  const isReady = (areFontsLoaded || fontError !== null) && loadPhase !== "loading";
+  useSyncTriggers();
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  // Mounting the navigator before the account is known would redirect a deep link to Connect.
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <PreferencesProvider>
+          <QueryProvider>
+            <SnackbarHost>
+              <SideInsets>
+                {loadPhase === "failed" ? <StorageFailureScreen /> : <RootNavigator />}
+              </SideInsets>
+            </SnackbarHost>
+          </QueryProvider>
+        </PreferencesProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,32 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { useAppSelector } from "@/state/app-state-provider";
+import { selectAccount } from "@/sync/session/account-slice";
+
+import { SessionEffects } from "./session-effects";
+
+/** A route that is missing here would open without an account, so every route is listed. */
+export function RootNavigator(): ReactElement {
+  const hasInitialSync = useAppSelector((state) => Boolean(selectAccount(state)?.lastSyncAt));
+  const isMotionReduced = useReducedMotion();
+  return (
+    <>
+      <Stack
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
+      >
+        <Stack.Protected guard={hasInitialSync}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="settings/password" />
+          <Stack.Screen name="sign-in" />
+          <Stack.Screen name="+not-found" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasInitialSync}>
+          <Stack.Screen name="connect" />
+        </Stack.Protected>
+      </Stack>
+      {hasInitialSync && <SessionEffects />}
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import UserCircleIcon from "@hugeicons/core-free-icons/UserCircleIcon";
+
+import type { TFunction } from "@/i18n";
+import type { Tab } from "@/ui/tab-bar";
+
+export function listTabs(t: TFunction): Tab[] {
+  return [{ name: "profile", label: t("shell.tabs.profile"), icon: UserCircleIcon }];
+}

@@ -1,0 +1,45 @@
+import type { TFunction } from "@/i18n";
+import type { OutboxItem } from "@/sync/outbox/outbox-item";
+import type { RootState } from "@/sync/store";
+import {
+  selectDocuments,
+  selectDocumentTypes,
+  selectEmployees,
+  selectRecords,
+} from "@/sync/views/row-selectors";
+
+/** The translated reason, naming the document, employee or limit when the gateway gave one. */
+export function selectFailureReason(state: RootState, item: OutboxItem, t: TFunction): string {
+  const { documentId = "", employeeId = "", limit } = item.errorDetails;
+  const document = selectDocuments(state).get(documentId);
+  const employee = selectEmployees(state).get(employeeId);
+  if (item.lastError === "document_changed" && document)
+    return t("sync.documentChanged", { name: document.name });
+  if (item.lastError === "performer_inactive" && employee)
+    return t("sync.performerInactive", { name: employee.name });
+  if (item.lastError === "limit_exceeded" && limit !== undefined)
+    return t("sync.limitExceeded", { limit });
+  return t(`errors.${item.lastError ?? "no_response"}`);
+}
+
+/** One sentence per field that someone else changed, with both values. */
+export function selectConflictDescriptions(
+  state: RootState,
+  item: OutboxItem,
+  t: TFunction,
+): string[] {
+  const typeId = selectDocuments(state).get(item.entityId)?.typeId ?? "";
+  const fields = selectDocumentTypes(state).get(typeId)?.fields ?? [];
+  return (item.errorDetails.conflicts ?? []).map(({ key, value, serverValue }) => {
+    const field = fields.find((candidate) => candidate.key === key);
+    const formatValue = (fieldValue: string): string => {
+      const record = field?.kind === "record" ? selectRecords(state).get(fieldValue) : undefined;
+      return record?.title ?? (fieldValue || t("sync.emptyValue"));
+    };
+    return t("sync.conflict", {
+      field: field?.label ?? key ?? t("sync.documentName"),
+      value: formatValue(value),
+      serverValue: formatValue(serverValue),
+    });
+  });
+}

@@ -1,0 +1,46 @@
+export const connect = {
+  title: "Connect to Paraph",
+  subtitle: "Your administrator has the gateway address.",
+  language: "Language",
+  address: "Gateway address",
+  login: "Login",
+  password: "Password",
+  signIn: "Sign in",
+  addressRequired: "Enter the gateway address",
+  addressInvalid: "Enter an address such as docs.example.com",
+  addressInsecure: "Only secure (https) addresses work",
+  loginRequired: "Enter your login",
+  passwordRequired: "Enter your password",
+  checking: "Checking the address…",
+  noGateway: "No gateway answers at this address",
+  gateway: "Paraph gateway",
+  secure: "{{name}} · secure connection",
+  unencrypted: "{{name}} · not encrypted",
+  wiped: "Your administrator erased Paraph’s data on this device. Sign in to download it again.",
+  advice: {
+    gateway_unreachable: "Check the address, your connection and your VPN.",
+    unsupported_version:
+      "This app does not work with your organisation’s system. Update the app or ask your administrator.",
+    licence_exhausted: "Ask your administrator for a seat.",
+  },
+  newPassword: {
+    title: "Choose your password",
+    message: "The password that you were given works only once. Replace it with your own.",
+    label: "New password",
+    confirmation: "Repeat the new password",
+    submit: "Save and sign in",
+    tooShort: "Use at least {{limit}} characters",
+    tooLong: "Use at most {{limit}} characters",
+    mismatch: "The passwords do not match",
+  },
+  initialSync: {
+    title: "Downloading your work",
+    message: "After this, Paraph works without a connection.",
+    interrupted: "The download stopped",
+  },
+  expired: {
+    title: "Sign in again",
+    message:
+      "Your session has expired. Everything that you did is kept and will sync once you sign in.",
+  },
+} as const;
