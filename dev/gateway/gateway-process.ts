@@ -22,6 +22,9 @@ function createServerCommand(settings: GatewaySettings, args: string[]): NodeCom
     args: ["--import", "@swc-node/register/esm-register", ...args],
     environment: {
       LICENCE_PUBLIC_KEY: readFileSync(path.join(DEV_DIRECTORY, "licence/public-key.pem"), "utf8"),
+      SIGNING_KEY_ENCRYPTION_KEY: Buffer.from("development-only-encryption-key!").toString(
+        "base64",
+      ),
       BACKEND_VERSION: "5.0.0",
       // The preview runs on another origin. A phone needs no CORS.
       CORS_ORIGINS: "*",

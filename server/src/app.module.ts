@@ -4,9 +4,9 @@ import { ApiKeysModule } from "./api-keys/api-keys.module.js";
 import { AssignmentsModule } from "./assignments/assignments.module.js";
 import { AuditModule } from "./audit/audit.module.js";
 import { AuthModule } from "./auth/auth.module.js";
+import { CertificatesModule } from "./certificates/certificates.module.js";
 import { ConfigModule } from "./config/config.module.js";
 import { DatabaseModule } from "./database/database.module.js";
-import { DeclaredRoutesController } from "./declared-routes.controller.js";
 import { DevicesModule } from "./devices/devices.module.js";
 import { DirectoriesModule } from "./directories/directories.module.js";
 import { DocumentTypesModule } from "./document-types/document-types.module.js";
@@ -20,6 +20,7 @@ import { OrganisationModule } from "./organisation/organisation.module.js";
 import { OutboxModule } from "./outbox/outbox.module.js";
 import { SearchModule } from "./search/search.module.js";
 import { SessionsModule } from "./sessions/sessions.module.js";
+import { SignaturesModule } from "./signatures/signatures.module.js";
 import { SyncModule } from "./sync/sync.module.js";
 import { TasksModule } from "./tasks/tasks.module.js";
 import { VersionModule } from "./version/version.module.js";
@@ -48,7 +49,8 @@ import { VersionModule } from "./version/version.module.js";
     NotificationsModule,
     TasksModule,
     AssignmentsModule,
+    CertificatesModule,
+    SignaturesModule,
   ],
-  controllers: [DeclaredRoutesController],
 })
 export class AppModule {}

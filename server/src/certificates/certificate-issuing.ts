@@ -5,14 +5,24 @@ import type { webcrypto } from "node:crypto";
 import * as x509 from "@peculiar/x509";
 
 import { isSelfIssued } from "./x509.js";
-import type { Credential } from "./x509.js";
+import type { Credential, PublicCredential } from "./x509.js";
 
+const HOUR_MS = 3_600_000;
 const ECDSA_P256 = { name: "ECDSA", namedCurve: "P-256", hash: "SHA-256" };
 const RSA_SHA256 = { name: "RSASSA-PKCS1-v1_5", hash: "SHA-256" };
 const { cRLSign, digitalSignature, keyCertSign, nonRepudiation } = x509.KeyUsageFlags;
 
 export type ValidityPeriod = { notBefore: Date; notAfter: Date };
 export type CertificateProfile = ValidityPeriod & { commonName: string };
+
+/** Starts an hour early, so that a verifier whose clock is behind accepts a new certificate. */
+export function createValidityPeriod(dayCount: number): ValidityPeriod {
+  const nowMs = Date.now();
+  return {
+    notBefore: new Date(nowMs - HOUR_MS),
+    notAfter: new Date(nowMs + dayCount * 24 * HOUR_MS),
+  };
+}
 
 /** The object form keeps a name such as `#1, O=x` text; the string form would parse it. */
 function createName(commonName: string): x509.Name {
@@ -52,7 +62,7 @@ export async function issueCertificate(
   authority: Credential,
   profile: CertificateProfile,
   publicKey: x509.PublicKeyType,
-): Promise<Omit<Credential, "privateKeyDer">> {
+): Promise<PublicCredential> {
   const issuer = authority.certificate;
   const issuerKeyId = issuer.getExtension(x509.SubjectKeyIdentifierExtension)?.keyId;
   const signingKey = await importSigningKey(authority.privateKeyDer);

@@ -4,12 +4,11 @@ import { createHash } from "node:crypto";
 import { BasicConstraintsExtension, KeyUsageFlags, KeyUsagesExtension } from "@peculiar/x509";
 import type { Name, X509Certificate } from "@peculiar/x509";
 
-/** A certificate with its issuers, nearest first, and its key as DER PKCS #8. */
-export type Credential = {
-  certificate: X509Certificate;
-  chain: X509Certificate[];
-  privateKeyDer: Buffer;
-};
+/** A certificate with its issuers, nearest first. */
+export type PublicCredential = { certificate: X509Certificate; chain: X509Certificate[] };
+
+/** `privateKeyDer` is PKCS #8. */
+export type Credential = PublicCredential & { privateKeyDer: Buffer };
 
 export function getThumbprint(certificate: X509Certificate): string {
   return createHash("sha256").update(Buffer.from(certificate.rawData)).digest("hex");

@@ -12,4 +12,12 @@ export const COMMAND_LOADERS: Record<string, () => Promise<{ command: Command }>
   "api-key:create": () => import("../api-keys/commands/api-key-create.command.js"),
   "document:inspect": () => import("../formalized/commands/document-inspect.command.js"),
   "epoch:rotate": () => import("../organisation/commands/epoch-rotate.command.js"),
+  "ca:create": () => import("../certificates/commands/ca-create.command.js"),
+  "ca:import": () => import("../certificates/commands/ca-import.command.js"),
+  "ca:export": () => import("../certificates/commands/ca-export.command.js"),
+  "trusted-root:add": () => import("../certificates/commands/trusted-root-add.command.js"),
+  "certificate:issue": () => import("../certificates/commands/certificate-issue.command.js"),
+  "certificate:import": () => import("../certificates/commands/certificate-import.command.js"),
+  "certificate:list": () => import("../certificates/commands/certificate-list.command.js"),
+  "certificate:revoke": () => import("../certificates/commands/certificate-revoke.command.js"),
 };

@@ -45,6 +45,11 @@ export const settingsSchema = z.object({
     .default("data/files")
     .transform((path) => resolve(path)),
   LICENCE_PUBLIC_KEY: z.string().transform(parseLicencePublicKey).optional(),
+  SIGNING_KEY_ENCRYPTION_KEY: z
+    .base64()
+    .transform((base64) => Buffer.from(base64, "base64"))
+    .refine((key) => key.length === 32, "must be 32 bytes in base64: openssl rand -base64 32")
+    .optional(),
   BACKEND_VERSION: backendVersionSchema.default("5.0.0"),
   SESSION_IDLE_DAYS: z.coerce.number().positive().max(3650).default(30),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),

@@ -30,8 +30,8 @@ export async function assignDocument(...parameters: Parameters<typeof sendTask>)
   return changes.assignments.filter(({ taskId }) => taskId === body.serverId)[0].id;
 }
 
-export function sendApproval(user: TestUser, assignmentId: string, shownDocuments: Document[]) {
-  const reviewedDocuments = shownDocuments.map(({ id, name, fields, versions }) => {
+export function buildReviewedDocuments(shownDocuments: Document[]) {
+  return shownDocuments.map(({ id, name, fields, versions }) => {
     const entries = Object.keys(fields)
       .toSorted()
       .map((key) => [key, fields[key]]);
@@ -41,6 +41,10 @@ export function sendApproval(user: TestUser, assignmentId: string, shownDocument
       fieldsHash: computeHash(JSON.stringify([name, entries])),
     };
   });
+}
+
+export function sendApproval(user: TestUser, assignmentId: string, shownDocuments: Document[]) {
+  const reviewedDocuments = buildReviewedDocuments(shownDocuments);
   const payload = { result: "approved", comment: null, forwardedToId: null, reviewedDocuments };
   return user.sendItem({ entity: "assignment", op: "complete", entityId: assignmentId, payload });
 }
