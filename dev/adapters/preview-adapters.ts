@@ -11,6 +11,8 @@ import { browserFilePicker } from "./file-picker";
 import { createBrowserFileStorage } from "./file-storage";
 import { createIndexedDbStorage } from "./indexed-db-storage";
 import { previewNetwork } from "./preview-network";
+import { createPreviewNotifier } from "./preview-notifier";
+import { createPreviewPushChannel } from "./preview-push-channel";
 import { createPreviewSecureStorage } from "./preview-secure-storage";
 
 export function createPreviewAdapters(): Adapters {
@@ -35,6 +37,9 @@ export function createPreviewAdapters(): Adapters {
     crashReporter: { reportError: (error) => console.error(error) },
     haptics: { playFeedback: () => undefined },
     appearance: previewAppearance,
+    notifier: createPreviewNotifier(),
+    backgroundSync: { register: () => Promise.resolve(), unregister: () => Promise.resolve() },
+    createPushChannel: createPreviewPushChannel,
     createCertStore: (getAccount) => new SoftwareCertStore(adapters, getAccount),
   };
   return adapters;

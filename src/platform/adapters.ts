@@ -4,6 +4,8 @@ import type { ExternalApps } from "./external-apps";
 import type { FilePicker } from "./file-picker";
 import type { FileStorage } from "./file-storage";
 import type { KeyValueStorage } from "./key-value-storage";
+import type { BackgroundSync, Notifier } from "./notifier";
+import type { PushChannelFactory } from "./push-channel";
 import type { SecureStorage } from "./secure-storage";
 
 export interface RandomSource {
@@ -54,5 +56,8 @@ export type Adapters = {
   crashReporter: CrashReporter;
   haptics: Haptics;
   appearance: SystemAppearance;
+  notifier: Notifier;
+  backgroundSync: BackgroundSync;
+  createPushChannel: PushChannelFactory;
   createCertStore: CertStoreFactory;
 };

@@ -2,13 +2,18 @@ import { randomBytes, randomUUID } from "node:crypto";
 
 import type { Adapters } from "@/platform/adapters";
 import type { CertStore } from "@/platform/cert-store";
+import type { PushChannelFactory } from "@/platform/push-channel";
 
+import { FakePushChannel } from "../../dev/adapters/fake-push-channel";
+import { MemoryNotifier } from "../../dev/adapters/memory-notifier";
 import { FakeCertStore } from "./fake-cert-store";
 import { FakeNetwork } from "./fake-network";
 import { FakeFileStorage } from "./file-storage";
 import { ManualClock } from "./manual-clock";
 import { MemorySecureStorage } from "./memory-secure-storage";
 import { MemoryStorage } from "./memory-storage";
+
+const createPushChannel: PushChannelFactory = () => new FakePushChannel();
 
 function createDefaultAdapters() {
   return {
@@ -30,6 +35,12 @@ function createDefaultAdapters() {
     crashReporter: { reportError: jest.fn() },
     haptics: { playFeedback: jest.fn() },
     appearance: { setTheme: jest.fn() },
+    notifier: new MemoryNotifier(),
+    backgroundSync: {
+      register: jest.fn().mockResolvedValue(undefined),
+      unregister: jest.fn().mockResolvedValue(undefined),
+    },
+    createPushChannel,
     createCertStore: (getAccount): CertStore => new FakeCertStore(getAccount),
   } satisfies Adapters;
 }

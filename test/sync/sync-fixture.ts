@@ -2,14 +2,9 @@ import type { SyncChanges } from "@/api/generated";
 
 import { startFakeGateway } from "../../dev/fake-gateway/fake-gateway";
 import { buildAssignment } from "../../dev/fake-gateway/row-builders";
+import { addCleanup } from "../support/cleanup";
 import { startFaultProxy } from "../support/fault-proxy";
 import { createTestDevice } from "./test-device";
-
-const cleanups: (() => Promise<void>)[] = [];
-
-afterEach(async () => {
-  for (const cleanup of cleanups.splice(0)) await cleanup();
-});
 
 /** A device on the fake gateway, which holds the open assignments "first" and "second". */
 export async function createSyncFixture(rows: Partial<SyncChanges> = {}) {
@@ -18,11 +13,9 @@ export async function createSyncFixture(rows: Partial<SyncChanges> = {}) {
   const proxy = await startFaultProxy(gateway.url);
   const credentials = { serverUrl: proxy.url, login: "a.reed", password: "password" };
   const device = await createTestDevice(credentials);
-  cleanups.push(
-    () => device.client.stopSync(),
-    () => proxy.stop(),
-    () => gateway.stop(),
-  );
+  addCleanup(() => gateway.stop());
+  addCleanup(() => proxy.stop());
+  addCleanup(() => device.client.stopSync());
   const listReceivedIds = () => gateway.store.receivedItems.map(({ entityId }) => entityId);
   return { gateway, proxy, device, credentials, listReceivedIds };
 }

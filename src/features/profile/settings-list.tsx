@@ -2,6 +2,7 @@ import LockPasswordIcon from "@hugeicons/core-free-icons/LockPasswordIcon";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { NotificationsRow } from "@/features/notifications/notifications-row";
 import { useTranslation } from "@/i18n";
 import { SettingsRow } from "@/ui/settings-row";
 
@@ -12,6 +13,7 @@ export function SettingsList(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
+      <NotificationsRow />
       <LanguageRow />
       <ThemeRow />
       <SettingsRow

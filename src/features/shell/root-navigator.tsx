@@ -18,6 +18,8 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Protected guard={hasInitialSync}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="notices" />
+          <Stack.Screen name="settings/notifications" />
           <Stack.Screen name="settings/password" />
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="+not-found" />

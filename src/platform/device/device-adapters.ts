@@ -2,9 +2,11 @@ import { modelName } from "expo-device";
 import { Platform } from "react-native";
 
 import type { Adapters } from "../adapters";
+import { GatewayPushChannel } from "../gateway-push-channel";
 import { SoftwareCertStore } from "../software-cert-store/software-cert-store";
 import { systemClock } from "../system-clock";
 import { deviceAppearance } from "./appearance";
+import { deviceBackgroundSync } from "./background-sync";
 import { readBuildSettings } from "./build-settings";
 import { startCrashReporter } from "./crash-reporter";
 import { deviceExternalApps } from "./external-apps";
@@ -13,6 +15,7 @@ import { createDeviceFileStorage } from "./file-storage";
 import { createDeviceHaptics } from "./haptics";
 import { deviceStorage } from "./key-value-storage";
 import { deviceNetworkMonitor } from "./network-monitor";
+import { createDeviceNotifier } from "./notifier";
 import { deviceRandomSource } from "./random-source";
 import { deviceSecureStorage } from "./secure-storage";
 
@@ -37,6 +40,9 @@ export function createDeviceAdapters(): Adapters {
     crashReporter,
     haptics: createDeviceHaptics(crashReporter),
     appearance: deviceAppearance,
+    notifier: createDeviceNotifier(),
+    backgroundSync: deviceBackgroundSync,
+    createPushChannel: (readConnection) => new GatewayPushChannel(systemClock, readConnection),
     createCertStore: (getAccount) => new SoftwareCertStore(adapters, getAccount),
   };
   return adapters;

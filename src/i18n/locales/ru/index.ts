@@ -10,3 +10,4 @@ export { sync } from "./sync";
 export { connect } from "./connect";
 export { profile } from "./profile";
 export { shell } from "./shell";
+export { notifications } from "./notifications";
