@@ -1,13 +1,22 @@
 import { defineConfig } from "@hey-api/openapi-ts";
 
-export default defineConfig({
-  input: "./server/openapi.json",
-  output: "src/api/generated",
-  parser: { filters: { tags: { include: ["app"] }, orphans: true } },
-  plugins: [
-    "@hey-api/typescript",
-    { name: "@hey-api/client-axios", throwOnError: true },
-    { name: "zod", dates: { offset: true } },
-    "@hey-api/sdk",
-  ],
-});
+export default defineConfig([
+  {
+    input: "./server/openapi.json",
+    output: "src/api/generated",
+    parser: { filters: { tags: { include: ["app"] }, orphans: true } },
+    plugins: [
+      "@hey-api/typescript",
+      { name: "@hey-api/client-axios", throwOnError: true },
+      { name: "zod", dates: { offset: true } },
+      "@hey-api/sdk",
+    ],
+  },
+  {
+    // The demo organisation and the tests act as the corporate back end.
+    input: "./server/openapi.json",
+    output: "dev/gateway/generated",
+    parser: { filters: { tags: { include: ["integration"] } } },
+    plugins: ["@hey-api/typescript"],
+  },
+]);

@@ -65,7 +65,7 @@ export default defineConfig({
   plugins: ["typescript", "unicorn", "oxc", "import", "react"],
   options: { typeAware: true },
   categories: { correctness: "error" },
-  ignorePatterns: ["src/api/generated"],
+  ignorePatterns: ["src/api/generated", "dev/gateway/generated"],
   rules: {
     eqeqeq: "error",
     "no-empty": "error",

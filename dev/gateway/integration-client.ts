@@ -2,16 +2,26 @@ import { createHash } from "node:crypto";
 
 import axios, { type AxiosRequestConfig } from "axios";
 
-import type { Document, StoredFile, Task } from "@/api/generated";
+import type {
+  Document,
+  ImportTasksData,
+  PostNoticesData,
+  StoredFile,
+  Task,
+  UpsertDocumentsData,
+  UpsertDocumentTypesData,
+  UpsertEmployeesData,
+  UpsertRecordsData,
+} from "./generated";
 
 export type IntegrationClient = {
   putBackendVersion(version: string): Promise<void>;
-  putEmployees(employees: object[]): Promise<void>;
-  putRecords(records: object[]): Promise<void>;
-  putDocumentTypes(documentTypes: object[]): Promise<void>;
-  putDocuments(documents: object[]): Promise<void>;
-  putTasks(tasks: object[]): Promise<void>;
-  putNotices(notices: object[]): Promise<void>;
+  putEmployees(employees: UpsertEmployeesData["body"]["employees"]): Promise<void>;
+  putRecords(records: UpsertRecordsData["body"]["records"]): Promise<void>;
+  putDocumentTypes(documentTypes: UpsertDocumentTypesData["body"]["documentTypes"]): Promise<void>;
+  putDocuments(documents: UpsertDocumentsData["body"]["documents"]): Promise<void>;
+  putTasks(tasks: ImportTasksData["body"]["tasks"]): Promise<void>;
+  putNotices(notices: PostNoticesData["body"]["notices"]): Promise<void>;
   putFile(versionId: string, content: Buffer): Promise<StoredFile>;
   getTask(id: string): Promise<Task>;
   getDocument(id: string): Promise<Document>;

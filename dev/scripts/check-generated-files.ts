@@ -6,7 +6,10 @@ import { SetupError } from "../processes/setup-error";
 import { runScript } from "./run-script";
 
 const GENERATORS = [
-  { command: "npm run generate:api", outputPaths: ["server/openapi.json", "src/api/generated"] },
+  {
+    command: "npm run generate:api",
+    outputPaths: ["server/openapi.json", "src/api/generated", "dev/gateway/generated"],
+  },
   { command: "npm run migrations:generate --prefix server", outputPaths: ["server/migrations"] },
 ];
 
