@@ -89,3 +89,12 @@ it.each([
 
   expect((await author.sendItem(buildTaskItem([author], overrides))).body.code).toBe(code);
 });
+
+it("refuses a batch with more than 50,000 performers", async () => {
+  const performers = buildIds("employee", 200).map((id) => ({ id }));
+  const tasks = Array.from({ length: 251 }, () => buildImportedTask(performers[0], performers));
+
+  const response = await importTasks(gateway, tasks);
+
+  expect(response.body).toMatchObject({ status: 400, detail: expect.stringContaining("50000") });
+});

@@ -7,6 +7,8 @@ import { createTaskRequestSchema } from "../task-requests.schemas.js";
 import { assignmentResultSchema } from "../tasks.schemas.js";
 
 const MAX_RESULT_COUNT = 1000;
+/** Each performer becomes an assignment, a notification and feed rows in one transaction. */
+const MAX_BATCH_PERFORMER_COUNT = 50_000;
 
 const { shape } = createTaskRequestSchema.shape.payload;
 
@@ -35,5 +37,7 @@ const importedTaskSchema = z.object({
 });
 export type ImportedTask = z.infer<typeof importedTaskSchema>;
 
-export const taskBatchSchema = z.object({ tasks: z.array(importedTaskSchema) });
+export const taskBatchSchema = z.object({ tasks: z.array(importedTaskSchema).refine(
+(tasks) => tasks.flatMap(({ performerIds }) => performerIds).length <= MAX_BATCH_PERFORMER_COUNT,
+`performerIds must not exceed ${MAX_BATCH_PERFORMER_COUNT} in one batch`) });
 export type TaskBatch = z.infer<typeof taskBatchSchema>;
