@@ -86,7 +86,7 @@ export class ReassignmentService implements OnModuleInit {
     const transitions = routes.map((route) =>
       authors.get(route.task.authorId)?.active
         ? reassignRoute(route, employeeIds, route.task.authorId, new Date())
-        : abortRoute(route, new Date()),
+        : abortRoute(route, null, new Date()),
     );
     await this.saveReassignments(context, { actorType: "system", actorId: null }, transitions);
   }

@@ -39,4 +39,3 @@ export const readNotificationRequestSchema = z
     payload: z.object({ read: z.literal(true) }),
   })
   .meta({ id: "ReadNotificationRequest" });
-export type ReadNotificationRequest = z.infer<typeof readNotificationRequestSchema>;

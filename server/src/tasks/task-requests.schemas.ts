@@ -35,7 +35,6 @@ export const readAssignmentRequestSchema = z
     payload: z.object({ isRead: z.literal(true) }),
   })
   .meta({ id: "ReadAssignmentRequest" });
-export type ReadAssignmentRequest = z.infer<typeof readAssignmentRequestSchema>;
 
 export const createTaskRequestSchema = z
   .object({
@@ -64,4 +63,3 @@ export const abortTaskRequestSchema = z
     payload: z.object({ state: z.literal("aborted") }),
   })
   .meta({ id: "AbortTaskRequest" });
-export type AbortTaskRequest = z.infer<typeof abortTaskRequestSchema>;

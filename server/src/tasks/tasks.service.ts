@@ -88,7 +88,7 @@ export class TasksService implements OnModuleInit {
     if (route.task.state === "completed") {
       throw new ProblemError("task_finished", `task ${id} is already completed`);
     }
-    await this.routeWriter.saveTransitions(context, [abortRoute(route, new Date())]);
+    await this.routeWriter.saveTransitions(context, [abortRoute(route, employeeId, new Date())]);
     await this.recordAuditEvent(context, "task.abort", employeeId, id);
   }
 

@@ -1,3 +1,4 @@
+import { auditEvents } from "../../src/audit/audit.tables.js";
 import { useGateway } from "../support/gateway.js";
 import {
   buildDecisionItem,
@@ -92,4 +93,14 @@ it("keeps a completed assignment completed when a late read mark arrives", async
   await performer.sendItem(buildReadItem(id)).expect(200);
 
   expect((await performer.pullAll()).changes.assignments).toMatchObject([{ state: "completed" }]);
+});
+
+it("records a decision in the audit log", async () => {
+  const { performer, id } = await createAssignment();
+
+  await performer.sendItem(buildDecisionItem(id)).expect(200);
+
+  expect(await gateway.database.select().from(auditEvents)).toContainEqual(
+    expect.objectContaining({ action: "assignment.complete", actorId: performer.id, targetId: id }),
+  );
 });

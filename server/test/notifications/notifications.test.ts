@@ -95,3 +95,9 @@ it("refuses a notice for an unknown employee", async () => {
     details: { employeeId: "unknown" },
   });
 });
+
+it("refuses a batch with more than 100,000 recipients", async () => {
+  const response = await postNotice(Array.from({ length: 100_001 }, (_, index) => `e${index}`));
+
+  expect(response.body).toMatchObject({ status: 400, detail: expect.stringContaining("100000") });
+});

@@ -51,6 +51,7 @@ export function replayRoute(task: TaskRow, input: ImportedTask, now: Date): Repl
       task: route.task,
       assignments: route.assignments.map((item) => applyReadMark(item, input.readByIds)),
     },
+    actorId: null,
     events: transitions.flatMap(({ events }) => events),
     notifications: transitions.flatMap((transition) =>
       listRouteNotifications(transition).filter(

@@ -37,7 +37,13 @@ const importedTaskSchema = z.object({
 });
 export type ImportedTask = z.infer<typeof importedTaskSchema>;
 
-export const taskBatchSchema = z.object({ tasks: z.array(importedTaskSchema).refine(
-(tasks) => tasks.flatMap(({ performerIds }) => performerIds).length <= MAX_BATCH_PERFORMER_COUNT,
-`performerIds must not exceed ${MAX_BATCH_PERFORMER_COUNT} in one batch`) });
+export const taskBatchSchema = z.object({
+  tasks: z
+    .array(importedTaskSchema)
+    .refine(
+      (tasks) =>
+        tasks.flatMap(({ performerIds }) => performerIds).length <= MAX_BATCH_PERFORMER_COUNT,
+      `performerIds must not exceed ${MAX_BATCH_PERFORMER_COUNT} in one batch`,
+    ),
+});
 export type TaskBatch = z.infer<typeof taskBatchSchema>;

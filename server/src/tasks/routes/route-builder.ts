@@ -13,6 +13,7 @@ export class RouteBuilder implements RouteTransition {
 
   constructor(
     { task, assignments }: TaskRoute,
+    readonly actorId: string | null,
     private readonly now: Date,
   ) {
     this.route = { task: { ...task, updatedAt: now }, assignments: [...assignments] };

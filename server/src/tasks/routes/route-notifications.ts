@@ -4,11 +4,10 @@ import { findDecidedAssignment, type RouteTransition } from "./task-route.js";
 export function listRouteNotifications(transition: RouteTransition): NewNotification[] {
   const { task } = transition.route;
   const decided = findDecidedAssignment(transition);
-  const isAborted = task.state === "aborted";
   const common = {
     title: task.subject,
     receivedAt: task.updatedAt,
-    actorId: decided?.performerId ?? (isAborted ? task.authorId : null),
+    actorId: transition.actorId,
     body: decided?.resultComment ?? null,
   };
   const toAuthor = {

@@ -6,7 +6,7 @@ import type { RouteTransition, TaskRoute } from "./task-route.js";
 import { getNextStepIndex, isOpenAssignment } from "./task-route.js";
 
 export function startRoute(task: TaskRow, now: Date): RouteTransition {
-  const builder = new RouteBuilder({ task, assignments: [] }, now);
+  const builder = new RouteBuilder({ task, assignments: [] }, task.authorId, now);
   builder.events.push({ type: "taskStarted" });
   const firstPerformerIds =
     task.routing === "parallel" ? task.performerIds : task.performerIds.slice(0, 1);
@@ -20,7 +20,7 @@ export function applyDecision(
   { result, comment, forwardedToId }: Decision,
   now: Date,
 ): RouteTransition {
-  const builder = new RouteBuilder(route, now);
+  const builder = new RouteBuilder(route, assignment.performerId, now);
   builder.closeAssignment(assignment, { result, resultComment: comment, forwardedToId });
 
   const nextStepIndex = getNextStepIndex(route);
@@ -32,8 +32,8 @@ export function applyDecision(
   return builder;
 }
 
-export function abortRoute(route: TaskRoute, now: Date): RouteTransition {
-  const builder = new RouteBuilder(route, now);
+export function abortRoute(route: TaskRoute, actorId: string | null, now: Date): RouteTransition {
+  const builder = new RouteBuilder(route, actorId, now);
   builder.finishTask("taskAborted");
   return builder;
 }
@@ -45,7 +45,7 @@ export function reassignRoute(
   successorId: string,
   now: Date,
 ): RouteTransition {
-  const builder = new RouteBuilder(route, now);
+  const builder = new RouteBuilder(route, null, now);
   const nextStepIndex = getNextStepIndex(route);
   builder.route.task.performerIds = route.task.performerIds.map((performerId, stepIndex) =>
     stepIndex >= nextStepIndex && employeeIds.has(performerId) ? successorId : performerId,

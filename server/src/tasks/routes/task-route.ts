@@ -9,7 +9,12 @@ export type RouteEvent =
   | { type: "taskStarted" | "taskCompleted" | "taskRejected" | "taskAborted" };
 
 /** The route after an operation, and the events that the operation caused, in order. */
-export type RouteTransition = { route: TaskRoute; events: RouteEvent[] };
+export type RouteTransition = {
+  route: TaskRoute;
+  events: RouteEvent[];
+  /** Null when no single employee caused the transition. */
+  actorId: string | null;
+};
 
 export function isOpenAssignment(assignment: AssignmentRow): boolean {
   return assignment.state !== "completed";
