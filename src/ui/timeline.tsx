@@ -1,3 +1,4 @@
+import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -6,6 +7,7 @@ import { createThemedStyles, useColors } from "@/theme/theme";
 import { radii, spacing } from "@/theme/tokens";
 
 import { Icon, type IconSource } from "./icon";
+import { Pressable } from "./pressable";
 import { Text } from "./text";
 
 export type TimelineEntry = {
@@ -14,33 +16,56 @@ export type TimelineEntry = {
   tone?: Tone;
   title: string;
   subtitle?: string;
+  onPress?: () => void;
 };
 
 export function Timeline({ entries }: { entries: readonly TimelineEntry[] }): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
   return (
     <View role="list">
-      {entries.map(({ id, icon, tone = "neutral", title, subtitle }, index) => (
-        <View key={id} accessible role="listitem" style={styles.entry}>
-          <View style={styles.track}>
-            <View style={[styles.marker, { backgroundColor: colors[toneColors[tone].background] }]}>
-              <Icon icon={icon} size={14} color={toneColors[tone].foreground} />
-            </View>
-            {index < entries.length - 1 && <View style={styles.line} />}
-          </View>
-          <View style={styles.texts}>
-            <Text variant="small" weight="medium">
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="small" color="textSecondary">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-        </View>
+      {entries.map((entry, index) => (
+        <TimelineItem key={entry.id} entry={entry} isLast={index === entries.length - 1} />
       ))}
+    </View>
+  );
+}
+
+function TimelineItem({ entry, isLast }: { entry: TimelineEntry; isLast: boolean }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { icon, tone = "neutral", title, subtitle, onPress } = entry;
+  const content = (
+    <>
+      <View style={styles.track}>
+        <View style={[styles.marker, { backgroundColor: colors[toneColors[tone].background] }]}>
+          <Icon icon={icon} size={14} color={toneColors[tone].foreground} />
+        </View>
+        {!isLast && <View style={styles.line} />}
+      </View>
+      <View style={styles.texts}>
+        <Text variant="small" weight="medium">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="small" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible role="listitem" style={styles.entry}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <View role="listitem">
+      <Pressable feedback="opacity" onPress={onPress} style={styles.entry}>
+        {content}
+        <Icon icon={ArrowRight01Icon} size={18} color="textSecondary" />
+      </Pressable>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { NotificationsRow } from "@/features/notifications/notifications-row";
+import { CertificatesRow } from "@/features/signing/certificates-row";
 import { useTranslation } from "@/i18n";
 import { SettingsRow } from "@/ui/settings-row";
 
@@ -14,6 +15,7 @@ export function SettingsList(): ReactElement {
   return (
     <>
       <NotificationsRow />
+      <CertificatesRow />
       <LanguageRow />
       <ThemeRow />
       <SettingsRow

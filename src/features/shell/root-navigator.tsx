@@ -20,6 +20,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="notices" />
           <Stack.Screen name="settings/notifications" />
+          <Stack.Screen name="settings/certificates" />
           <Stack.Screen name="settings/password" />
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="+not-found" />

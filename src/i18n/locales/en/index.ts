@@ -11,3 +11,4 @@ export { connect } from "./connect";
 export { profile } from "./profile";
 export { shell } from "./shell";
 export { notifications } from "./notifications";
+export { signing } from "./signing";
