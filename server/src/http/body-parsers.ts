@@ -15,10 +15,25 @@ function verifyUtf8(_request: IncomingMessage, _response: ServerResponse, body: 
   if (!isUtf8(body)) throw new ProblemError("invalid_request", "request body must be UTF-8");
 }
 
+function createLimitedParser(limit: number, createParser: typeof express.json): RequestHandler {
+  const parseBody = createParser({ limit, verify: verifyUtf8 });
+  return (request, response, next) => {
+    parseBody(request, response, (error?: unknown) => {
+      const isTooLarge =
+        error instanceof Error && "type" in error && error.type === "entity.too.large";
+      next(
+        isTooLarge
+          ? new ProblemError("payload_too_large", `request body exceeds ${limit} bytes`, { limit })
+          : error,
+      );
+    });
+  };
+}
+
 export function createBodyParser(): RequestHandler {
-  const parseAppJson = express.json({ limit: MEGABYTE, verify: verifyUtf8 });
-  const parseIntegrationJson = express.json({ limit: 10 * MEGABYTE, verify: verifyUtf8 });
-  const parseConsoleForm = express.urlencoded({ limit: MEGABYTE });
+  const parseAppJson = createLimitedParser(MEGABYTE, express.json);
+  const parseIntegrationJson = createLimitedParser(10 * MEGABYTE, express.json);
+  const parseConsoleForm = createLimitedParser(MEGABYTE, express.urlencoded);
   return (request, response, next) => {
     // A file is streamed, even when its content type is JSON.
     if (FILE_ROUTE.test(request.path)) next();

@@ -3,7 +3,7 @@ import { HttpException } from "@nestjs/common";
 import { getErrorCode, isConnectionError } from "../database/database-errors.js";
 import { ProblemError } from "./problem-error.js";
 
-/** The status of a Nest exception, or of an error from Express and its body parser. */
+/** The status of a Nest exception, or of an error from Express middleware. */
 function getHttpStatus(error: Error): number | undefined {
   if (error instanceof HttpException) return error.getStatus();
   return "status" in error && typeof error.status === "number" ? error.status : undefined;
@@ -13,11 +13,7 @@ function mapHttpError(error: Error): ProblemError | undefined {
   const status = getHttpStatus(error);
   if (status === undefined || status < 400 || status >= 500) return undefined;
   if (status === 404) return new ProblemError("not_found", "no such route or resource");
-  if (status === 413 && "limit" in error && typeof error.limit === "number") {
-    const { limit } = error;
-    return new ProblemError("payload_too_large", `request body exceeds ${limit} bytes`, { limit });
-  }
-  return new ProblemError("invalid_request", error.message);
+  return new ProblemError(status === 413 ? "payload_too_large" : "invalid_request", error.message);
 }
 
 function mapErrorCode(code: string | undefined): ProblemError | undefined {
