@@ -7,5 +7,6 @@ async function saveToDownloads({ uri, fileName }: ExternalFile): Promise<void> {
 /** Behaves like an editor that saves only a copy: the result returns by "Import edited file". */
 export const browserExternalApps: ExternalApps = {
   openFile: saveToDownloads,
+  shareFile: saveToDownloads,
   editFile: saveToDownloads,
 };

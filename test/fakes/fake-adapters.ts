@@ -23,6 +23,7 @@ function createDefaultAdapters() {
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     externalApps: {
       openFile: jest.fn().mockResolvedValue(undefined),
+      shareFile: jest.fn().mockResolvedValue(undefined),
       editFile: jest.fn().mockResolvedValue(undefined),
     },
     random: {

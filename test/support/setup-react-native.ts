@@ -19,3 +19,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   };
 });
+
+jest.mock("@/features/viewer/dom/pdf-view", () => jest.requireActual("./mock-dom-component"));
+jest.mock("@/features/viewer/dom/docx-view", () => jest.requireActual("./mock-dom-component"));
+jest.mock("@/features/viewer/dom/rich-text-view", () => jest.requireActual("./mock-dom-component"));
+jest.mock("@/features/viewer/dom/rich-text-editor", () =>
+  jest.requireActual("./mock-dom-component"),
+);

@@ -2,6 +2,7 @@ import LockPasswordIcon from "@hugeicons/core-free-icons/LockPasswordIcon";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { StorageRow } from "@/features/files/storage-row";
 import { NotificationsRow } from "@/features/notifications/notifications-row";
 import { CertificatesRow } from "@/features/signing/certificates-row";
 import { useTranslation } from "@/i18n";
@@ -18,6 +19,7 @@ export function SettingsList(): ReactElement {
       <CertificatesRow />
       <LanguageRow />
       <ThemeRow />
+      <StorageRow />
       <SettingsRow
         icon={LockPasswordIcon}
         label={t("profile.password.title")}

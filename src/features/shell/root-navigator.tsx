@@ -21,6 +21,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="notices" />
           <Stack.Screen name="settings/notifications" />
           <Stack.Screen name="settings/certificates" />
+          <Stack.Screen name="document/[id]/view" />
+          <Stack.Screen name="document/[id]/edit" />
+          <Stack.Screen name="settings/storage" />
           <Stack.Screen name="settings/password" />
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="+not-found" />

@@ -21,6 +21,7 @@ async function launchApp(file: ExternalFile, action: string, flags: number): Pro
 
 export const deviceExternalApps: ExternalApps = {
   openFile: (file) => launchApp(file, "android.intent.action.VIEW", FLAG_GRANT_READ_URI_PERMISSION),
+  shareFile,
   editFile: (file) =>
     launchApp(
       file,

@@ -14,13 +14,15 @@ import { filesSlice } from "./files-slice";
 import { type FileSource, importFile } from "./import-file";
 import { buildOpenMark, isOpenMarkDue } from "./open-marks";
 import { listPinnedDocuments } from "./retention";
-import { listVersionFiles } from "./version-files";
+import { listVersionFiles, type VersionFile } from "./version-files";
 
 export type FileCache = {
   /** Stores the file for an outbox item. Rejects with `FileTooLargeError` or `DiskFullError`. */
   importFile: (source: FileSource) => Promise<NewVersion>;
   /** For reading now. Progress and failures are in the store. */
   downloadVersion: (version: LocalVersion) => Promise<DownloadOutcome>;
+  /** For files that are not versions, such as signatures. */
+  downloadFiles: (files: readonly VersionFile[]) => Promise<DownloadOutcome>;
   /** "Download for offline": survives a restart, and follows the document's later versions. */
   pinVersion: (document: LocalDocument, version: LocalVersion) => Promise<DownloadOutcome>;
   cancelDownload: (version: LocalVersion) => Promise<void>;
@@ -75,6 +77,7 @@ export function createFileCache(
       return version;
     },
     downloadVersion: (version) => scheduler.requestFiles(listVersionFiles(version)),
+    downloadFiles: scheduler.requestFiles,
     async pinVersion(document, version) {
       const pins = storedValues.getValue(pinnedVersionsValue);
       await storedValues.setValue(pinnedVersionsValue, { ...pins, [version.id]: document.id });

@@ -12,7 +12,7 @@ export type RichTextTheme = {
 export function buildRichTextCss(theme: RichTextTheme): string {
   return `
 .rich-text {
-  box-sizing: border-box; max-width: 760px; margin: 0 auto; padding: 16px; outline: none;
+  box-sizing: border-box; max-width: 640px; margin: 0 auto; padding: 16px; outline: none;
   color: ${theme.textPrimary}; overflow-wrap: break-word; -webkit-text-size-adjust: none;
   font: ${theme.fontSize}px/1.5 system-ui, sans-serif;
 }

@@ -12,3 +12,7 @@ export { profile } from "./profile";
 export { shell } from "./shell";
 export { notifications } from "./notifications";
 export { signing } from "./signing";
+export { editor } from "./editor";
+export { files } from "./files";
+export { formalized } from "./formalized";
+export { viewer } from "./viewer";

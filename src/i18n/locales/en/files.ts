@@ -1,0 +1,36 @@
+export const files = {
+  downloadForOffline: "Download for offline",
+  downloadNamed: "Download for offline: {{name}}",
+  cancelNamed: "Cancel download: {{name}}",
+  downloading: "Downloading",
+  downloaded: "Downloaded",
+  notUploaded: "Not synced yet",
+  uploadFailed: "Not sent",
+  tooLarge: "The file is larger than {{limit}}. Choose a smaller one.",
+  failure: {
+    interrupted: "The download will continue when the server can be reached.",
+    unavailable: "The file is no longer on the server, or you have lost access to it.",
+    diskFull: "There is not enough space on this device. Free some space and try again.",
+    hashMismatch: "The file was damaged on the way. Download it again.",
+  },
+  storage: {
+    title: "Offline storage",
+    usage: "{{used}} of {{limit}}",
+    usageLabel: "Space used",
+    fileCount_one: "{{count}} file on this device",
+    fileCount_other: "{{count}} files on this device",
+    readiness: "Assignments ready offline: {{readyCount}} of {{openCount}}",
+    overLimit: "Favourites and unsent files are kept even above the limit.",
+    automatic: "Automatic downloads",
+    wifiOnly: "On Wi-Fi only",
+    wifiOnlyHint: "Attachments of open assignments, and favourites",
+    limit: "Storage limit",
+    limitHint:
+      "At the limit, the files that you opened longest ago are removed first. Favourites, unsent files and document cards stay.",
+    clear: "Clear downloaded files",
+    clearTitle: "Clear downloaded files?",
+    clearMessage:
+      "Favourites, unsent files and document cards stay. Attachments of open assignments download again at the next sync.",
+    cleared: "Space freed: {{size}}",
+  },
+} as const;
