@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import { isAnyOf } from "../database/array-parameters.js";
 import type { Executor } from "../database/database.js";
@@ -14,8 +14,19 @@ import {
   documentVersions,
 } from "./documents.tables.js";
 
-const { searchText, searchNumber, isOrganisationWide, ...SENT_COLUMNS } =
-  getTableColumns(documents);
+const SENT_COLUMNS = {
+  id: documents.id,
+  typeId: documents.typeId,
+  name: documents.name,
+  regNumber: documents.regNumber,
+  authorId: documents.authorId,
+  isFormalized: documents.isFormalized,
+  fields: documents.fields,
+  status: documents.status,
+  deleted: documents.deleted,
+  createdAt: documents.createdAt,
+  updatedAt: documents.updatedAt,
+};
 
 /** Returns each document's versions in ascending order. */
 export async function loadVersionsByDocumentId(

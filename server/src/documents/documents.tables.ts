@@ -16,8 +16,6 @@ import { employees } from "../employees/employees.tables.js";
 import { SHORT_SUBSTRINGS } from "../search/short-substrings.js";
 import type { DocumentStatus } from "./documents.schemas.js";
 
-const IS_ORGANISATION_WIDE = sql`is_organisation_wide`;
-
 export const documents = pgTable(
   "documents",
   {
@@ -46,13 +44,12 @@ export const documents = pgTable(
     index().on(table.authorId),
     index().on(table.searchNumber),
     // Search reaches all other documents through the reader's subscriptions.
-    index("documents_shared_recency_index").on(table.updatedAt).where(IS_ORGANISATION_WIDE),
-    index("documents_shared_trigram_index")
-      .using("gin", table.searchText.op("gin_trgm_ops"), table.searchNumber.op("gin_trgm_ops"))
-      .where(IS_ORGANISATION_WIDE),
+    index("documents_shared_recency_index")
+      .on(table.updatedAt)
+      .where(sql`is_organisation_wide and not deleted`),
     index("documents_shared_substring_index")
       .using("gin", SHORT_SUBSTRINGS)
-      .where(IS_ORGANISATION_WIDE),
+      .where(sql`is_organisation_wide`),
   ],
 );
 export type DocumentRow = typeof documents.$inferSelect;

@@ -4,6 +4,8 @@ const FORMALIZED_LIMITS = {
   lineCount: 20_000,
   depth: 64,
   elementCount: 1_000_000,
+  attributeCount: 1_000_000,
+  tagAttributeCount: 256,
   fieldCount: 200_000,
 };
 

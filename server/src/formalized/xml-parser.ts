@@ -37,6 +37,8 @@ export async function parseXml(source: Readable, options: ParserOptions): Promis
   const roots: XmlElement[] = [];
   let skippedDepth = 0;
   let elementCount = 0;
+  let attributeCount = 0;
+  let tagAttributeCount = 0;
 
   function throwMalformedXml(reason: string): never {
     const encoding = parser.xmlDecl.encoding ?? "UTF-8";
@@ -54,7 +56,14 @@ export async function parseXml(source: Readable, options: ParserOptions): Promis
   });
   parser.on("text", appendText);
   parser.on("cdata", appendText);
+  parser.on("attribute", () => {
+    attributeCount += 1;
+    tagAttributeCount += 1;
+    assertWithinLimit("attributeCount", attributeCount);
+    assertWithinLimit("tagAttributeCount", tagAttributeCount);
+  });
   parser.on("opentag", (tag) => {
+    tagAttributeCount = 0;
     assertWithinLimit("depth", ancestors.length + skippedDepth + 1);
     if (skippedDepth > 0 || (ancestors.length > 0 && options.skippedNames.has(tag.local))) {
       skippedDepth += 1;

@@ -5,9 +5,8 @@ import { documents, documentSubscriptions } from "../documents/documents.tables.
 import type { SearchTerm } from "./search-text.js";
 import { listShortSubstrings, SHORT_SUBSTRINGS } from "./short-substrings.js";
 
-/** How many of the newest organisation-wide documents are scanned before the indexes are used. */
+/** How many of the newest organisation-wide documents are scanned before the index is used. */
 const RECENT_DOCUMENT_COUNT = 5000;
-const TRIGRAM = /[\p{L}\p{N}]{3}/u;
 
 function matchesTerms(terms: SearchTerm[]): SQL {
   const conditions = terms.map(
@@ -17,26 +16,10 @@ function matchesTerms(terms: SearchTerm[]): SQL {
   return sql.join(conditions, sql` and `);
 }
 
-function createLikePattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
-}
-
-/** A condition that an index answers, and that holds for every match of `terms`. */
+/** A condition that one index scan answers, and that holds for every match of `terms`. */
 function createIndexCondition(terms: SearchTerm[]): SQL {
-  const trigramConditions = terms
-    .filter(({ text }) => TRIGRAM.test(text))
-    .map(
-      ({ text, number }) =>
-        sql`(search_text like ${createLikePattern(text)} or search_number like ${createLikePattern(number)})`,
-    );
-  if (trigramConditions.length > 0) return sql.join(trigramConditions, sql` and `);
-  const substringConditions = terms.map(({ text, number }) => {
-    const variants = [...new Set([text, number])].map(
-      (variant) => sql`${SHORT_SUBSTRINGS} @> ${sql.param(listShortSubstrings(variant))}::text[]`,
-    );
-    return sql`(${sql.join(variants, sql` or `)})`;
-  });
-  return sql.join(substringConditions, sql` and `);
+  const substrings = new Set(terms.flatMap(({ number }) => listShortSubstrings(number)));
+  return sql`${SHORT_SUBSTRINGS} @> ${sql.param([...substrings])}::text[]`;
 }
 
 /**
@@ -60,9 +43,10 @@ export function selectMatchingIds(employeeId: string, terms: SearchTerm[], limit
       ) as documents
       where ${isMatch} limit ${limit}
     ), indexed_matches as materialized (
-      select ${columns} from ${documents}
+      -- Testing "deleted" here would let the planner scan the whole recency index instead.
+      select ${columns}, deleted from ${documents}
       where (select count(*) from recent_matches) < ${limit}
-        and is_organisation_wide and not deleted and ${createIndexCondition(terms)} and ${isMatch}
+        and is_organisation_wide and ${createIndexCondition(terms)} and ${isMatch}
     ), subscribed_matches as materialized (
       select ${columns} from ${documentSubscriptions}
       join ${documents} on ${documents.id} = ${documentSubscriptions.documentId}
@@ -70,7 +54,10 @@ export function selectMatchingIds(employeeId: string, terms: SearchTerm[], limit
     )
     select id from (
       (select * from recent_matches)
-      union (select * from indexed_matches order by updated_at desc limit ${limit})
+      union (
+        select id, updated_at, search_number from indexed_matches
+        where not deleted order by updated_at desc limit ${limit}
+      )
       union (select * from subscribed_matches order by updated_at desc limit ${limit})
       union (
         select ${columns} from ${documents}

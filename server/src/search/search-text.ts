@@ -4,8 +4,8 @@
 export type SearchTerm = { text: string; number: string };
 
 const MAX_TERM_COUNT = 10;
-const LATIN_LOOKALIKES = "abekmhopctyx";
-const CYRILLIC_LOOKALIKES = "авекмнорстух";
+export const LATIN_LOOKALIKES = "abekmhopctyx";
+export const CYRILLIC_LOOKALIKES = "авекмнорстух";
 const LATIN_LOOKALIKE = new RegExp(`[${LATIN_LOOKALIKES}]`, "g");
 
 /** Folds case, Unicode form, ё and dash variants, and removes invisible characters. */

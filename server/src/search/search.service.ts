@@ -1,4 +1,5 @@
 import { Injectable } from "@nestjs/common";
+import { sql } from "drizzle-orm";
 
 import { Database } from "../database/database.js";
 import { loadReadableDocuments } from "../documents/document-loader.js";
@@ -17,6 +18,10 @@ export class SearchService {
     if (terms.length === 0) return { documents: [], hasMore: false };
     return this.database.transaction(
       async (transaction) => {
+        // Starting workers or the JIT compiler takes longer than the whole query.
+        await transaction.execute(
+          sql`set local jit = off; set local max_parallel_workers_per_gather = 0`,
+        );
         const { rows } = await transaction.execute<{ id: string }>(
           selectMatchingIds(employeeId, terms, MAX_RESULT_COUNT + 1),
         );

@@ -18,6 +18,11 @@ function buildXmlWithDepth(depth: number) {
   return xml.replace("</Файл>", `${"<a>".repeat(depth - 1)}${"</a>".repeat(depth - 1)}</Файл>`);
 }
 
+function buildXmlWithAttributes(attributeCount: number) {
+  const attributes = Array.from({ length: attributeCount }, (_, index) => `a${index}=""`);
+  return xml.replace("</Файл>", `<a ${attributes.join(" ")}/></Файл>`);
+}
+
 describe("formalised XML input", () => {
   it.each([
     ["Windows-1251", encodeWindows1251(xml.replace("UTF-8", "windows-1251"))],
@@ -39,6 +44,7 @@ describe("formalised XML input", () => {
   it.each([
     ["20,001 lines", buildXmlWithLines(20_001), "lineCount exceeds the limit of 20000"],
     ["depth 65", buildXmlWithDepth(65), "depth exceeds the limit of 64"],
+    ["257 attributes in one tag", buildXmlWithAttributes(257), "tagAttributeCount exceeds"],
     ["a DTD", xml.replace("<Файл", "<!DOCTYPE Файл><Файл"), "DTD"],
     ["an empty file", "", "root element"],
     ["a truncated file", xml.slice(0, -20), "Malformed XML"],

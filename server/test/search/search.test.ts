@@ -24,7 +24,7 @@ describe("GET /search", () => {
         { ...document, authorId, createdAt, isOrganisationWide: true },
       ]);
     }
-    // These fill the window of recent documents, so the cases are answered from the indexes.
+    // These fill the window of recent documents, so the cases are answered from the index.
     const recentDocuments = Array.from({ length: 5000 }, (_, index) => ({
       id: `recent-${index}`,
       name: "Щит 77",
