@@ -1,0 +1,84 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Assignment } from "@/api/generated/types.gen";
+import { useTranslation } from "@/i18n";
+import { useAdapters } from "@/state/app-state-provider";
+import { ActionBar } from "@/ui/action-bar";
+import { Button } from "@/ui/button";
+import { ErrorText } from "@/ui/field";
+
+import { getPrimaryAction, isApprovalKind } from "./decision-rules";
+import type { SheetChoice } from "./decision-sheet";
+import { DocumentNotices } from "./document-notices";
+import { FurtherActions } from "./further-actions";
+import { PrimaryButton } from "./primary-button";
+import type { ShownDocuments } from "./use-shown-documents";
+
+/** Longer than a double tap, whose second half would otherwise decide the next assignment. */
+const AUTO_OPEN_DELAY_MS = 600;
+
+type DecisionBarProps = {
+  assignment: Assignment;
+  shownDocuments: ShownDocuments;
+  isAutoOpened: boolean;
+  onOpenDocument: (documentId: string) => void;
+  onChoose: (choice: SheetChoice) => void;
+  onDecided: () => void;
+};
+
+export function DecisionBar({
+  assignment,
+  shownDocuments,
+  isAutoOpened,
+  onOpenDocument,
+  onChoose,
+  onDecided,
+}: DecisionBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useAdapters();
+  const [error, setError] = useState<string | null>(null);
+  const [isDelayed, setIsDelayed] = useState(isAutoOpened);
+  const action = getPrimaryAction(assignment.kind);
+
+  useEffect(
+    () => (isDelayed ? clock.startTimer(() => setIsDelayed(false), AUTO_OPEN_DELAY_MS) : undefined),
+    [clock, isDelayed],
+  );
+
+  return (
+    <ActionBar>
+      <DocumentNotices shownDocuments={shownDocuments} onOpenDocument={onOpenDocument} />
+      {error !== null && (
+        <View style={styles.error}>
+          <ErrorText message={error} />
+        </View>
+      )}
+      <FurtherActions
+        assignment={assignment}
+        onChooseRecipient={(forwardedToId) => onChoose({ result: "forwarded", forwardedToId })}
+      />
+      {isApprovalKind(assignment.kind) && (
+        <Button
+          variant="tonal"
+          isExpanded
+          label={t("assignments.actions.reject")}
+          onPress={() => onChoose({ result: "rejected" })}
+        />
+      )}
+      <PrimaryButton
+        action={action}
+        label={t(`assignments.actions.${action}`)}
+        assignments={[assignment]}
+        shownDocuments={shownDocuments}
+        isDisabled={isDelayed}
+        onSubmitted={(outcome) => {
+          setError(outcome.error);
+          if (outcome.isStored) onDecided();
+        }}
+      />
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({ error: { width: "100%" } });

@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+
+import type { Assignment, AttachmentRef } from "@/api/generated/types.gen";
+import { openAttachment } from "@/features/attachments/attachment-list";
+
+import { listDocumentIds } from "./decision-rules";
+
+const MIN_PANE_WINDOW_WIDTH = 1024;
+
+type AttachmentPane = {
+  /** The document beside the assignment. Undefined when there is none or no room for it. */
+  documentId: string | undefined;
+  openAttachment: (attachment: AttachmentRef) => void;
+  openDocument: (documentId: string) => void;
+};
+
+/** On a landscape tablet a document opens beside its assignment, and a second tap opens its card. */
+export function useAttachmentPane(assignment: Assignment): AttachmentPane {
+  const { width, height } = useWindowDimensions();
+  const hasRoom = width >= MIN_PANE_WINDOW_WIDTH && width > height;
+  const [chosenId, setChosenId] = useState(() => listDocumentIds(assignment)[0]);
+
+  function openDocument(refId: string): void {
+    if (hasRoom) setChosenId(refId);
+    else openAttachment({ kind: "document", refId });
+  }
+
+  return {
+    documentId: hasRoom ? chosenId : undefined,
+    openDocument,
+    openAttachment(attachment) {
+      const isOtherDocument = attachment.kind === "document" && attachment.refId !== chosenId;
+      if (isOtherDocument) openDocument(attachment.refId);
+      else openAttachment(attachment);
+    },
+  };
+}

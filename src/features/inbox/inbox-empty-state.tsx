@@ -1,0 +1,36 @@
+import InboxCheckIcon from "@hugeicons/core-free-icons/InboxCheckIcon";
+import SearchRemoveIcon from "@hugeicons/core-free-icons/SearchRemoveIcon";
+import type { ReactElement } from "react";
+
+import { useTranslation } from "@/i18n";
+import { useAppSelector } from "@/state/app-state-provider";
+import { selectAccount } from "@/sync/session/account-slice";
+import { EmptyState } from "@/ui/empty-state";
+import { ListSkeleton } from "@/ui/skeleton";
+
+import type { InboxView } from "./use-inbox-view";
+
+export function InboxEmptyState({ view }: { view: InboxView }): ReactElement {
+  const { filter, search, setSearch } = view;
+  const { t } = useTranslation();
+  const hasSynced = useAppSelector((state) => Boolean(selectAccount(state)?.lastSyncAt));
+  if (!hasSynced) return <ListSkeleton rowCount={6} />;
+  if (search !== null && (search.query.trim() !== "" || search.kind !== "all")) {
+    return (
+      <EmptyState
+        icon={SearchRemoveIcon}
+        tone="neutral"
+        title={t("inbox.empty.noMatches")}
+        message={t("inbox.empty.noMatchesHint")}
+        action={{ label: t("inbox.empty.reset"), onPress: () => setSearch(null) }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={InboxCheckIcon}
+      title={t("inbox.empty.title")}
+      message={t(`inbox.empty.${filter}`)}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
+import { StyleSheet } from "react-native";
+
+import type { Assignment } from "@/api/generated/types.gen";
+import { usePullToRefresh } from "@/features/sync-status/use-pull-to-refresh";
+import { useTranslation } from "@/i18n";
+import { useNow } from "@/state/use-now";
+import { ACTION_BAR_HEIGHT } from "@/ui/action-bar";
+import { SectionHeader } from "@/ui/section";
+
+import { AssignmentRow } from "./assignment-row";
+import { InboxEmptyState } from "./inbox-empty-state";
+import { InboxNotices } from "./inbox-notices";
+import { groupAssignments, type GroupName } from "./inbox-rules";
+import type { InboxView } from "./use-inbox-view";
+
+type ListItem = Assignment | { groupName: GroupName; count: number };
+
+type InboxListProps = {
+  view: InboxView;
+  highlightedId: string | null;
+  /** Null outside selection mode. */
+  checkedIds: ReadonlySet<string> | null;
+  onOpen: (id: string) => void;
+  onToggle: (id: string) => void;
+};
+
+export function InboxList({
+  view,
+  highlightedId,
+  checkedIds,
+  onOpen,
+  onToggle,
+}: InboxListProps): ReactElement {
+  const { assignments, filter, sortKey, search } = view;
+  const { t } = useTranslation();
+  const now = useNow();
+  const pullToRefresh = usePullToRefresh();
+  const list = useRef<FlashListRef<ListItem>>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [filter, sortKey, search]);
+
+  const items = useMemo((): ListItem[] => {
+    if (filter === "done") return assignments;
+    return groupAssignments(assignments, now).flatMap((group) => [
+      { groupName: group.name, count: group.assignments.length },
+      ...group.assignments,
+    ]);
+  }, [assignments, filter, now]);
+
+  return (
+    <FlashList
+      ref={list}
+      {...pullToRefresh}
+      data={items}
+      keyExtractor={(item) => ("id" in item ? item.id : `/${item.groupName}`)}
+      getItemType={(item) => ("id" in item ? "row" : "header")}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<InboxNotices />}
+      ListEmptyComponent={<InboxEmptyState view={view} />}
+      renderItem={({ item }) =>
+        "id" in item ? (
+          <AssignmentRow
+            assignment={item}
+            now={now}
+            isHighlighted={item.id === highlightedId}
+            isChecked={checkedIds?.has(item.id)}
+            onOpen={onOpen}
+            onToggle={onToggle}
+          />
+        ) : (
+          <SectionHeader
+            title={t(`inbox.groups.${item.groupName}`)}
+            count={item.count}
+            color={item.groupName === "overdue" ? "danger" : undefined}
+          />
+        )
+      }
+    />
+  );
+}
+
+// The padding lets the last row scroll clear of the Undo snackbar.
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: ACTION_BAR_HEIGHT } });

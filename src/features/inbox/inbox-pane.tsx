@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+
+import { useTranslation } from "@/i18n";
+import { Button } from "@/ui/button";
+import { FilterChips } from "@/ui/filter-chips";
+import { ScreenHeader } from "@/ui/headers";
+import { Screen } from "@/ui/screen";
+
+import { InboxHeader } from "./inbox-header";
+import { InboxList } from "./inbox-list";
+import { INBOX_FILTERS } from "./inbox-rules";
+import { SearchHeader } from "./search-header";
+import { SelectionBar } from "./selection-bar";
+import type { InboxView } from "./use-inbox-view";
+import { useSelection } from "./use-selection";
+
+type InboxPaneProps = {
+  view: InboxView;
+  highlightedId: string | null;
+  onOpen: (id: string) => void;
+};
+
+export function InboxPane({ view, highlightedId, onOpen }: InboxPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const selection = useSelection(view.assignments);
+  const isSelecting = selection.checkedIds !== null;
+  return (
+    <Screen>
+      {isSelecting && (
+        <ScreenHeader
+          title={t("inbox.selection.title", { count: selection.assignments.length })}
+          navigation="close"
+          onNavigate={selection.clearSelection}
+          actions={
+            <Button
+              variant="text"
+              size="small"
+              label={t("inbox.selection.all")}
+              onPress={selection.selectAll}
+            />
+          }
+        />
+      )}
+      {!isSelecting && view.search === null && <InboxHeader view={view} />}
+      {!isSelecting && view.search !== null && (
+        <SearchHeader search={view.search} onChange={view.setSearch} />
+      )}
+      <FilterChips
+        label={t("inbox.filterLabel")}
+        options={INBOX_FILTERS.map((value) => ({
+          value,
+          label: t(`inbox.filters.${value}`),
+          count: value === "done" ? undefined : view.assignmentsByFilter[value].length,
+        }))}
+        value={view.filter}
+        onChange={view.setFilter}
+      />
+      <InboxList
+        view={view}
+        highlightedId={highlightedId}
+        checkedIds={selection.checkedIds}
+        onOpen={onOpen}
+        onToggle={selection.toggleAssignment}
+      />
+      {isSelecting && <SelectionBar assignments={selection.assignments} />}
+    </Screen>
+  );
+}

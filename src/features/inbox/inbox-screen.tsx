@@ -1,0 +1,74 @@
+import InboxIcon from "@hugeicons/core-free-icons/InboxIcon";
+import { router, useIsFocused } from "expo-router";
+import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } from "react";
+
+import type { Assignment } from "@/api/generated/types.gen";
+import { AssignmentDetail } from "@/features/assignments/assignment-detail";
+import { useTranslation } from "@/i18n";
+import { useAdapters, useSyncClient } from "@/state/app-state-provider";
+import { EmptyState } from "@/ui/empty-state";
+import { ListDetailLayout } from "@/ui/list-detail-layout";
+import { useIsWide } from "@/ui/use-is-wide";
+
+import { InboxPane } from "./inbox-pane";
+import { EMPTY_SEARCH } from "./inbox-rules";
+import { findNextAssignmentId } from "./next-assignment";
+import { useInboxView } from "./use-inbox-view";
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSyncClient();
+  const { clock } = useAdapters();
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const view = useInboxView();
+  const { search } = view;
+  const [detail, setDetail] = useState<{ id: string; isAutoOpened: boolean } | null>(null);
+
+  const openAssignment = useCallback(
+    (id: string) => {
+      if (isWide) setDetail({ id, isAutoOpened: false });
+      else router.navigate({ pathname: "/assignment/[id]", params: { id, ...search } });
+    },
+    [isWide, search],
+  );
+
+  // When a rotation removes the detail pane, its assignment continues as a screen.
+  const openDetailAsScreen = useEffectEvent(() => {
+    if (detail && isFocused) openAssignment(detail.id);
+  });
+  useEffect(() => {
+    if (!isWide) openDetailAsScreen();
+  }, [isWide]);
+
+  function leaveAssignment(decided: Assignment): void {
+    const now = new Date(clock.getTimeMs());
+    const query = { decided, search: search ?? EMPTY_SEARCH, now };
+    const nextId = findNextAssignmentId(store.getState(), query);
+    setDetail(nextId === null ? null : { id: nextId, isAutoOpened: true });
+  }
+
+  return (
+    <ListDetailLayout
+      list={
+        <InboxPane
+          view={view}
+          highlightedId={isWide && detail ? detail.id : null}
+          onOpen={openAssignment}
+        />
+      }
+      detail={
+        detail ? (
+          <AssignmentDetail {...detail} onDecided={leaveAssignment} />
+        ) : (
+          <EmptyState
+            icon={InboxIcon}
+            tone="neutral"
+            title={t("inbox.noSelection")}
+            message={t("inbox.noSelectionHint")}
+          />
+        )
+      }
+    />
+  );
+}
