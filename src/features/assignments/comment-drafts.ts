@@ -1,38 +1,33 @@
 import { z } from "zod";
 
-import type { OutboxItem } from "@/sync/outbox/outbox-item";
+import { normalizeText } from "@/lib/text-length";
 import type { RootState } from "@/sync/store";
 import { defineStoredCollection } from "@/sync/stored-values/definitions";
 import type { SyncClient } from "@/sync/sync-client";
 
-/** The comments that have been typed and not yet sent, by assignment id. */
+/**
+ * Comments by assignment id. A draft outlives its decision until the gateway confirms it, so Undo,
+ * Discard and a refusal all leave the text in the field.
+ */
 const commentDrafts = defineStoredCollection({ key: "commentDrafts", schema: z.string() });
 
 export function selectCommentDraft(state: RootState, assignmentId: string): string {
   return commentDrafts.selectEntries(state).get(assignmentId) ?? "";
 }
 
-export async function saveCommentDraft(
-  { store, storedValues }: SyncClient,
+export function saveCommentDraft(
+  { storedValues }: SyncClient,
   assignmentId: string,
   comment: string,
 ): Promise<void> {
-  if (comment === selectCommentDraft(store.getState(), assignmentId)) return;
-  if (comment === "") await storedValues.removeEntry(commentDrafts, assignmentId);
-  else await storedValues.setEntry(commentDrafts, assignmentId, comment);
+  if (comment === "") return storedValues.removeEntry(commentDrafts, assignmentId);
+  return storedValues.setEntry(commentDrafts, assignmentId, comment);
 }
 
-/**
- * Takes decisions back and returns their comments to the drafts, or returns false when it is too
- * late. The drafts are stored first, so an interruption cannot lose a comment.
- */
-export async function reopenAssignments(
-  client: SyncClient,
-  items: readonly OutboxItem[],
-): Promise<boolean> {
-  for (const item of items) {
-    if (item.op === "complete" && item.payload.comment !== null)
-      await saveCommentDraft(client, item.entityId, item.payload.comment);
+export async function removeSentDrafts({ store, storedValues }: SyncClient): Promise<void> {
+  const state = store.getState();
+  for (const [id, draft] of commentDrafts.selectEntries(state)) {
+    const isSent = state.replica.assignments.get(id)?.resultComment === normalizeText(draft);
+    if (isSent) await storedValues.removeEntry(commentDrafts, id);
   }
-  return client.outbox.undoItems(items.map(({ id }) => id));
 }

@@ -7,8 +7,6 @@ import type { OutboxItem } from "@/sync/outbox/outbox-item";
 import { selectRowItems } from "@/sync/outbox/outbox-selectors";
 import { useShowSnackbar } from "@/ui/snackbar";
 
-import { reopenAssignments } from "./comment-drafts";
-
 type DecisionFailureProps = {
   assignmentId: string;
   failedItem: OutboxItem;
@@ -28,7 +26,7 @@ export function DecisionFailure({
   async function reviewDocument(): Promise<void> {
     const items = selectRowItems(client.store.getState(), "assignment", assignmentId);
     try {
-      await reopenAssignments(client, items);
+      await client.outbox.undoItems(items.map(({ id }) => id));
     } catch {
       showSnackbar({ message: t("common.saveFailed") });
       return;

@@ -3,11 +3,10 @@ import { useRef } from "react";
 import { getStepStatus } from "@/features/tasks/step-status";
 import { type TFunction, useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
-import { type OutboxAction, type OutboxItem, UNDO_PERIOD_MS } from "@/sync/outbox/outbox-item";
+import { type OutboxItem, UNDO_PERIOD_MS } from "@/sync/outbox/outbox-item";
 import { selectAssignments } from "@/sync/views/row-selectors";
 import { useShowSnackbar } from "@/ui/snackbar";
 
-import { reopenAssignments, saveCommentDraft } from "./comment-drafts";
 import { buildDecisionAction, type Decision, getCommentError } from "./decision-rules";
 
 /** Neither stored nor an error means a repeated tap, or an assignment that has just been closed. */
@@ -15,7 +14,6 @@ export type SubmitOutcome = { isStored: boolean; error: string | null };
 
 type SubmitDecisions = (
   decisions: readonly Decision[],
-  signatureActions?: readonly OutboxAction[],
 ) => Promise<SubmitOutcome>;
 
 function describeDecisions(decisions: readonly [Decision, ...Decision[]], t: TFunction): string {
@@ -30,13 +28,13 @@ function describeDecisions(decisions: readonly [Decision, ...Decision[]], t: TFu
 export function useSubmitDecisions(): SubmitDecisions {
   const { t } = useTranslation();
   const client = useSyncClient();
-  const { haptics, crashReporter } = useAdapters();
+  const { haptics } = useAdapters();
   const showSnackbar = useShowSnackbar();
   const storingIds = useRef(new Set<string>());
 
   async function undoDecisions(items: readonly OutboxItem[]): Promise<void> {
     try {
-      const isUndone = await reopenAssignments(client, items);
+      const isUndone = await client.outbox.undoItems(items.map(({ id }) => id));
       if (!isUndone) showSnackbar({ message: t("assignments.undoTooLate") });
     } catch {
       showSnackbar({ message: t("common.saveFailed") });
@@ -48,7 +46,7 @@ export function useSubmitDecisions(): SubmitDecisions {
     return { isStored: false, error };
   }
 
-  return async function submitDecisions(requestedDecisions, signatureActions = []) {
+  return async function submitDecisions(requestedDecisions) {
     const assignments = selectAssignments(client.store.getState());
     const decisions = requestedDecisions.filter(
       ({ assignment: { id } }) =>
@@ -61,14 +59,11 @@ export function useSubmitDecisions(): SubmitDecisions {
 
     const ids = decisions.map(({ assignment }) => assignment.id);
     for (const id of ids) storingIds.current.add(id);
-    const actions = [...signatureActions, ...decisions.map(buildDecisionAction)];
+    const actions = decisions.map(buildDecisionAction);
     const items = await client.outbox.enqueueActions(actions, { hasUndo: true }).catch(() => null);
     for (const id of ids) storingIds.current.delete(id);
     if (items === null) return refuseDecisions(t("common.saveFailed"));
 
-    Promise.all(ids.map((id) => saveCommentDraft(client, id, ""))).catch((error: unknown) =>
-      crashReporter.reportError(error),
-    );
     haptics.playFeedback(firstDecision.result === "rejected" ? "warning" : "success");
     showSnackbar({
       message: describeDecisions([firstDecision, ...otherDecisions], t),

@@ -4,6 +4,7 @@ import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } f
 
 import type { Assignment } from "@/api/generated/types.gen";
 import { AssignmentDetail } from "@/features/assignments/assignment-detail";
+import { removeSentDrafts } from "@/features/assignments/comment-drafts";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 import { EmptyState } from "@/ui/empty-state";
@@ -17,7 +18,7 @@ import { useInboxView } from "./use-inbox-view";
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const { store } = useSyncClient();
+  const client = useSyncClient();
   const { clock } = useAdapters();
   const isWide = useIsWide();
   const isFocused = useIsFocused();
@@ -41,10 +42,12 @@ export function InboxScreen(): ReactElement {
     if (!isWide) openDetailAsScreen();
   }, [isWide]);
 
+  useEffect(() => client.onPullComplete(() => removeSentDrafts(client)), [client]);
+
   function leaveAssignment(decided: Assignment): void {
     const now = new Date(clock.getTimeMs());
     const query = { decided, search: search ?? EMPTY_SEARCH, now };
-    const nextId = findNextAssignmentId(store.getState(), query);
+    const nextId = findNextAssignmentId(client.store.getState(), query);
     setDetail(nextId === null ? null : { id: nextId, isAutoOpened: true });
   }
 
