@@ -12,9 +12,7 @@ import { buildDecisionAction, type Decision, getCommentError } from "./decision-
 /** Neither stored nor an error means a repeated tap, or an assignment that has just been closed. */
 export type SubmitOutcome = { isStored: boolean; error: string | null };
 
-type SubmitDecisions = (
-  decisions: readonly Decision[],
-) => Promise<SubmitOutcome>;
+type SubmitDecisions = (decisions: readonly Decision[]) => Promise<SubmitOutcome>;
 
 function describeDecisions(decisions: readonly [Decision, ...Decision[]], t: TFunction): string {
   const [{ assignment, result }] = decisions;

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { useTranslation } from "@/i18n";
 import { useAppSelector } from "@/state/app-state-provider";
-import { selectAccount } from "@/sync/session/account-slice";
+import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
 import { EmptyState } from "@/ui/empty-state";
 import { ListSkeleton } from "@/ui/skeleton";
 
@@ -13,8 +13,8 @@ import type { InboxView } from "./use-inbox-view";
 export function InboxEmptyState({ view }: { view: InboxView }): ReactElement {
   const { filter, search, setSearch } = view;
   const { t } = useTranslation();
-  const hasSynced = useAppSelector((state) => Boolean(selectAccount(state)?.lastSyncAt));
-  if (!hasSynced) return <ListSkeleton rowCount={6} />;
+  const { loadPhase, downloadProgress } = useAppSelector(selectSyncStatus);
+  if (loadPhase === "loading" || downloadProgress !== null) return <ListSkeleton rowCount={6} />;
   if (search !== null && (search.query.trim() !== "" || search.kind !== "all")) {
     return (
       <EmptyState

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { StorageRow } from "@/features/files/storage-row";
 import { NotificationsRow } from "@/features/notifications/notifications-row";
 import { CertificatesRow } from "@/features/signing/certificates-row";
+import { OpenNextRow } from "@/features/inbox/open-next-row";
 import { useTranslation } from "@/i18n";
 import { SettingsRow } from "@/ui/settings-row";
 
@@ -20,6 +21,7 @@ export function SettingsList(): ReactElement {
       <LanguageRow />
       <ThemeRow />
       <StorageRow />
+      <OpenNextRow />
       <SettingsRow
         icon={LockPasswordIcon}
         label={t("profile.password.title")}

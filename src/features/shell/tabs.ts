@@ -1,8 +1,12 @@
+import InboxIcon from "@hugeicons/core-free-icons/InboxIcon";
 import UserCircleIcon from "@hugeicons/core-free-icons/UserCircleIcon";
 
 import type { TFunction } from "@/i18n";
 import type { Tab } from "@/ui/tab-bar";
 
 export function listTabs(t: TFunction): Tab[] {
-  return [{ name: "profile", label: t("shell.tabs.profile"), icon: UserCircleIcon }];
+  return [
+    { name: "index", label: t("inbox.title"), icon: InboxIcon },
+    { name: "profile", label: t("shell.tabs.profile"), icon: UserCircleIcon },
+  ];
 }

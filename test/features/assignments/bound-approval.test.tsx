@@ -2,7 +2,11 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildReviewedDocument, captureDocument } from "@/sync/views/reviewed-documents";
 
-import { buildAssignment, buildDocument, buildVersion } from "../../../dev/fake-gateway/row-builders";
+import {
+  buildAssignment,
+  buildDocument,
+  buildVersion,
+} from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
 import { findRow, listDecisions, pressButton } from "../inbox/inbox-actions";
 
@@ -31,7 +35,9 @@ async function openApproval(documents = [document]) {
 async function expectApprovalOf(app: Parameters<typeof listDecisions>[0], expected = document) {
   const reviewedDocuments = [buildReviewedDocument(captureDocument(expected))];
   await pressButton("Approve");
-  await waitFor(() => expect(listDecisions(app)).toMatchObject([{ payload: { reviewedDocuments } }]));
+  await waitFor(() =>
+    expect(listDecisions(app)).toMatchObject([{ payload: { reviewedDocuments } }]),
+  );
 }
 
 it("waits for the attached document's row", async () => {

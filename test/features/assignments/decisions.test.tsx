@@ -31,7 +31,9 @@ it("stores the decision with its comment and returns to Inbox", async () => {
   await pressButton("Approve");
 
   await waitFor(() => expect(app.getPathname()).toBe("/"));
-  expect(listDecisions(app)).toMatchObject([{ payload: { result: "approved", comment: "Agreed" } }]);
+  expect(listDecisions(app)).toMatchObject([
+    { payload: { result: "approved", comment: "Agreed" } },
+  ]);
   expect(app.adapters.haptics.playFeedback).toHaveBeenCalledWith("success");
 });
 
@@ -64,7 +66,9 @@ it("rejects with a comment", async () => {
   await pressButton("Reject with this comment");
 
   await waitFor(() => expect(app.getPathname()).toBe("/"));
-  expect(listDecisions(app)).toMatchObject([{ payload: { result: "rejected", comment: "Too costly" } }]);
+  expect(listDecisions(app)).toMatchObject([
+    { payload: { result: "rejected", comment: "Too costly" } },
+  ]);
 });
 
 it("forwards to the chosen colleague", async () => {

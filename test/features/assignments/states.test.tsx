@@ -49,7 +49,12 @@ it("shows the unsent comment of an assignment that was withdrawn", async () => {
 
 it("shows the parent chain and the attachments", async () => {
   const record = buildRecord({ title: "Northwind Ltd" });
-  const parent = { id: "root", subject: "Annual plan", authorId: "gone", state: "inProgress" as const };
+  const parent = {
+    id: "root",
+    subject: "Annual plan",
+    authorId: "gone",
+    state: "inProgress" as const,
+  };
   await renderApp({
     path: PATH,
     rows: {

@@ -60,7 +60,11 @@ it("decides one kind of the selection and keeps the other selected", async () =>
   await pressButton("Complete 2");
 
   expect(await screen.findByText("Selected: 1")).toBeOnTheScreen();
-  expect(listDecisions(app).map(({ entityId }) => entityId).sort()).toEqual(["audit", "lease"]);
+  expect(
+    listDecisions(app)
+      .map(({ entityId }) => entityId)
+      .sort(),
+  ).toEqual(["audit", "lease"]);
 });
 
 it("stops an approval of the selection when a document changes", async () => {
