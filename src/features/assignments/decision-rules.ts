@@ -16,6 +16,8 @@ export type Decision = {
   snapshots?: readonly DocumentSnapshot[];
 };
 
+export type PrimaryDecision = Decision & { snapshots: DocumentSnapshot[] };
+
 export function getPrimaryAction(kind: TaskKind): PrimaryAction {
   if (kind === "approval") return "approve";
   return kind === "sign" ? "sign" : "complete";
@@ -39,7 +41,7 @@ export function buildPrimaryDecision(
   assignment: Assignment,
   comment: string,
   snapshotsById: ReadonlyMap<string, DocumentSnapshot>,
-): Decision {
+): PrimaryDecision {
   return {
     assignment,
     result: isApprovalKind(assignment.kind) ? "approved" : "done",

@@ -2,6 +2,7 @@ import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
 import Sorting01Icon from "@hugeicons/core-free-icons/Sorting01Icon";
 import { type ReactElement, useState } from "react";
 
+import { NoticesButton } from "@/features/notifications/notices-button";
 import { useLastSyncText } from "@/features/sync-status/use-last-sync-text";
 import { useTranslation } from "@/i18n";
 import { TabHeader } from "@/ui/headers";
@@ -27,6 +28,7 @@ export function InboxHeader({ view }: { view: InboxView }): ReactElement {
               label={t("inbox.search.open")}
               onPress={() => view.setSearch(EMPTY_SEARCH)}
             />
+            <NoticesButton />
             <IconButton
               icon={Sorting01Icon}
               label={t("inbox.sort.title")}

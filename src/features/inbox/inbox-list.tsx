@@ -4,6 +4,8 @@ import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Assignment } from "@/api/generated/types.gen";
+import { PermissionNotice } from "@/features/notifications/permission-notice";
+import { SyncBanner } from "@/features/sync-status/sync-banner";
 import { usePullToRefresh } from "@/features/sync-status/use-pull-to-refresh";
 import { useTranslation } from "@/i18n";
 import { useNow } from "@/state/use-now";
@@ -12,8 +14,8 @@ import { SectionHeader } from "@/ui/section";
 
 import { AssignmentRow } from "./assignment-row";
 import { InboxEmptyState } from "./inbox-empty-state";
-import { InboxNotices } from "./inbox-notices";
 import { groupAssignments, type GroupName } from "./inbox-rules";
+import { OfflineReadiness } from "./offline-readiness";
 import type { InboxView } from "./use-inbox-view";
 
 type ListItem = Assignment | { groupName: GroupName; count: number };
@@ -61,7 +63,13 @@ export function InboxList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<InboxNotices />}
+      ListHeaderComponent={
+        <>
+          <SyncBanner />
+          <PermissionNotice />
+          {filter === "active" && search === null && <OfflineReadiness />}
+        </>
+      }
       ListEmptyComponent={<InboxEmptyState view={view} />}
       renderItem={({ item }) =>
         "id" in item ? (

@@ -6,7 +6,7 @@ import type { Tab } from "@/ui/tab-bar";
 
 export function listTabs(t: TFunction): Tab[] {
   return [
-    { name: "index", label: t("inbox.title"), icon: InboxIcon },
+    { name: "index", label: t("shell.tabs.inbox"), icon: InboxIcon },
     { name: "profile", label: t("shell.tabs.profile"), icon: UserCircleIcon },
   ];
 }
