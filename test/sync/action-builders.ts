@@ -93,3 +93,22 @@ export function buildItem(
     createdAt: new Date().toISOString(),
   };
 }
+
+export function buildServerSignature(assignmentId: string): OutboxAction {
+  return {
+    entity: "signature",
+    op: "sign",
+    entityId: randomUUID(),
+    title: "Travel memo",
+    payload: {
+      documentId: "memo",
+      versionId: "base",
+      hashSha256: EMPTY_FILE.hashSha256,
+      kind: "approval",
+      certThumbprint: "ab".repeat(32),
+      signedAt: new Date().toISOString(),
+      assignmentId,
+      reviewedDocuments: [],
+    },
+  };
+}

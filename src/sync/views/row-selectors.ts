@@ -14,9 +14,20 @@ import { type LocalDocument, type LocalTask, updateRow } from "./local-rows";
 /** The default memoiser would keep every past table alive for as long as one of its inputs is. */
 const KEEP_LAST_RESULT = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
-/** A failed item no longer applies, unless it holds content that exists nowhere else. */
-function isApplied(item: OutboxItem): boolean {
-  return !isFailedItem(item) || (item.op === "create" && item.entity !== "signature");
+/**
+ * A failed item no longer applies, unless it holds content that exists nowhere else. A failed
+ * signature also opens its assignment again, because the completion cannot be sent without it.
+ */
+function listAppliedItems(items: readonly OutboxItem[]): OutboxItem[] {
+  const unsignedAssignmentIds = new Set(
+    items
+      .filter(isFailedItem)
+      .map((item) => item.entity === "signature" && item.payload.assignmentId),
+  );
+  return items.filter((item) => {
+    if (isFailedItem(item)) return item.op === "create" && item.entity !== "signature";
+    return item.op !== "complete" || !unsignedAssignmentIds.has(item.entityId);
+  });
 }
 
 /** The result keeps its identity while only attempts and other delivery state change. */
@@ -25,7 +36,7 @@ function createItemSelector(
 ): (state: RootState) => readonly OutboxItem[] {
   return createSelector(
     [selectOutboxItems],
-    (items) => items.filter((item) => entities.includes(item.entity) && isApplied(item)),
+    (items) => listAppliedItems(items).filter(({ entity }) => entities.includes(entity)),
     {
       ...KEEP_LAST_RESULT,
       memoizeOptions: { resultEqualityCheck: haveSameEffect },

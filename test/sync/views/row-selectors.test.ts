@@ -12,6 +12,7 @@ import {
   buildNewVersion,
   buildReadMark,
   buildRename,
+  buildServerSignature,
   buildTaskStart,
 } from "../action-builders";
 
@@ -62,6 +63,15 @@ it("shows the assignment open again when its decision fails", () => {
   ]);
 
   expect(selectAssignments(state).get("first")?.state).toBe("new");
+});
+
+it("shows a sign assignment open again when its signature fails", () => {
+  const items = [
+    buildItem(buildServerSignature("first"), { status: "refused" }),
+    buildItem(buildCompletion("first")),
+  ];
+
+  expect(selectAssignments(buildState({ assignments }, items)).get("first")?.state).toBe("new");
 });
 
 it("does not count a read mark as a pending change", () => {
