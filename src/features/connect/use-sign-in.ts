@@ -28,7 +28,9 @@ export function useSignIn(onSignedIn?: () => void): SignInFlow {
   const [oneTimeCredentials, setOneTimeCredentials] = useState<Credentials | null>(null);
 
   function handleRejection(error: unknown, credentials: Credentials): void {
-    if (hasErrorCode(error, "password_change_required")) return setOneTimeCredentials(credentials);
+    if (hasErrorCode(error, "password_change_required") && credentials.newPassword === undefined) {
+      return setOneTimeCredentials(credentials);
+    }
     reportError(error);
     haptics.playFeedback("error");
     setRejection({ error });

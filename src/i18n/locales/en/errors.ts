@@ -26,7 +26,7 @@ export const errors = {
   no_response: "The server did not answer",
   no_rights: "No rights",
   not_found: "It was deleted, or you no longer have access",
-  password_change_required: "Choose a new password to continue",
+  password_change_required: "Choose a password that differs from the one you were given",
   payload_too_large: "The change is too large to send",
   performer_inactive: "A performer no longer works here",
   provider_licence_required: "This device needs a signing licence",

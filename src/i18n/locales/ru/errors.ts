@@ -29,7 +29,7 @@ export const errors: Translation<typeof english> = {
   no_response: "Сервер не ответил",
   no_rights: "Нет прав",
   not_found: "Запись удалена, или у вас больше нет доступа",
-  password_change_required: "Чтобы продолжить, задайте новый пароль",
+  password_change_required: "Задайте пароль, который отличается от выданного",
   payload_too_large: "Изменение слишком велико для отправки",
   performer_inactive: "Один из исполнителей больше не работает",
   provider_licence_required: "Этому устройству нужна лицензия на подписание",

@@ -1,0 +1,93 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildAssignment, buildDocument } from "../../../dev/fake-gateway/row-builders";
+import { buildCompletionAction, buildStartTaskAction } from "../../support/outbox-actions";
+import { renderApp } from "../../support/render-app";
+
+const assignment = buildAssignment({ subject: "Warehouse lease" });
+const contract = buildDocument({ name: "Supply contract" });
+
+function renderProfile() {
+  return renderApp({ path: "/profile", rows: { assignments: [assignment], documents: [contract] } });
+}
+
+it("sends a queued change when the network returns", async () => {
+  const app = await renderProfile();
+  await app.setOffline(true);
+  await app.client.outbox.enqueueActions([buildCompletionAction(assignment)]);
+  await screen.findByText("Waiting for a connection");
+
+  await app.setOffline(false);
+
+  expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+});
+
+it("shows a refused change with its reason and the kept comment", async () => {
+  const app = await renderProfile();
+  app.gateway.switches.mode = "409";
+
+  await app.client.outbox.enqueueActions([buildCompletionAction(assignment, "Checked twice")]);
+
+  expect(await screen.findByText("Already completed by another action")).toBeOnTheScreen();
+  expect(screen.getByText("Your comment: “Checked twice”")).toBeOnTheScreen();
+});
+
+it("names the changed document and offers Review, never Retry", async () => {
+  const app = await renderProfile();
+  app.gateway.refuseNextItem(412, "document_changed", { documentId: contract.id });
+
+  await app.client.outbox.enqueueActions([buildCompletionAction(assignment)]);
+
+  expect(await screen.findByText("“Supply contract” changed after you reviewed it")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Review" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+});
+
+it("sends every failed change on Retry all", async () => {
+  const app = await renderProfile();
+  app.gateway.switches.mode = "403";
+  await app.client.outbox.enqueueActions([buildStartTaskAction("One"), buildStartTaskAction("Two")]);
+  const retryButton = await screen.findByRole("button", { name: "Retry all" });
+
+  app.gateway.switches.mode = "normal";
+  fireEvent.press(retryButton);
+
+  await screen.findByText("Everything is synced");
+  expect(app.gateway.store.receivedItems).toHaveLength(2);
+});
+
+it("lists five changes of a long queue and counts the rest", async () => {
+  const app = await renderProfile();
+  await app.setOffline(true);
+
+  await app.client.outbox.enqueueActions(Array.from({ length: 300 }, (_, index) => buildStartTaskAction(`Task ${index}`)));
+
+  expect(await screen.findByRole("button", { name: "Show more (295)" })).toBeOnTheScreen();
+});
+
+describe("Discard", () => {
+  async function openDiscardDialog() {
+    const app = await renderProfile();
+    const parent = buildStartTaskAction("Audit");
+    const subtask = buildStartTaskAction("Count stock", { parentTaskId: parent.entityId, body: "Aisles 1 to 4" });
+    app.gateway.refuseNextItem(422, "performer_inactive");
+    await app.client.outbox.enqueueActions([parent, subtask]);
+    fireEvent.press(await screen.findByRole("button", { name: "Discard" }));
+    await screen.findByText("Discard this change?");
+  }
+
+  it("names the dependants and the text that would be lost", async () => {
+    await openDiscardDialog();
+
+    expect(screen.getByText("• Start subtask “Count stock”")).toBeOnTheScreen();
+    expect(screen.getByText("• The task text “Aisles 1 to 4”")).toBeOnTheScreen();
+  });
+
+  it("removes the change together with its dependants", async () => {
+    await openDiscardDialog();
+
+    fireEvent.press(screen.getAllByRole("button", { name: "Discard" }).at(-1)!);
+
+    expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+  });
+});
