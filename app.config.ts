@@ -50,7 +50,10 @@ const config: ExpoConfig = {
     ["./plugins/with-network-security.ts", { isHttpAllowed: isDevelopment }],
     ["expo-router", { sitemap: false }],
     "expo-background-task",
-    ["expo-font", { fonts: ["./assets/fonts/Inter-Regular.ttf", "./assets/fonts/Inter-Medium.ttf"] }],
+    [
+      "expo-font",
+      { fonts: ["./assets/fonts/Inter-Regular.ttf", "./assets/fonts/Inter-Medium.ttf"] },
+    ],
     "@react-native-community/datetimepicker",
     ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
     ["expo-localization", { supportedLocales: ["en", "ru"] }],

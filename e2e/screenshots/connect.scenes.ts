@@ -4,7 +4,12 @@ import type { TFunction } from "@/i18n";
 
 import { defineScene } from "./support/define-scene";
 
-async function submitForm(page: Page, t: TFunction, address: string, user: { login: string; password: string }) {
+async function submitForm(
+  page: Page,
+  t: TFunction,
+  address: string,
+  user: { login: string; password: string },
+) {
   await page.getByLabel(t("connect.address")).fill(address);
   await page.getByLabel(t("connect.login"), { exact: true }).fill(user.login);
   await page.getByLabel(t("connect.password"), { exact: true }).fill(user.password);
@@ -16,20 +21,30 @@ function buildProblem(status: number, code: string) {
   return { status, json, headers: { "Access-Control-Allow-Origin": "*" } };
 }
 
-defineScene("wrong-credentials", { isMain: true, isSignedOut: true }, async ({ page, t, gateway }) => {
-  await submitForm(page, t, gateway.url, { login: "a.belov", password: "mistyped-password" });
-  await page.getByText(t("errors.wrong_credentials")).waitFor();
-  await page.getByText(/Vektor Group/).waitFor();
-});
+defineScene(
+  "wrong-credentials",
+  { isMain: true, isSignedOut: true },
+  async ({ page, t, gateway }) => {
+    await submitForm(page, t, gateway.url, { login: "a.belov", password: "mistyped-password" });
+    await page.getByText(t("errors.wrong_credentials")).waitFor();
+    await page.getByText(/Vektor Group/).waitFor();
+  },
+);
 
-defineScene("unreachable", { isSignedOut: true }, async ({ page, t, gateway, account, setOffline }) => {
-  await setOffline(true);
-  await submitForm(page, t, gateway.url, account);
-  await page.getByText(t("errors.gateway_unreachable")).waitFor();
-});
+defineScene(
+  "unreachable",
+  { isSignedOut: true },
+  async ({ page, t, gateway, account, setOffline }) => {
+    await setOffline(true);
+    await submitForm(page, t, gateway.url, account);
+    await page.getByText(t("errors.gateway_unreachable")).waitFor();
+  },
+);
 
 defineScene("new-password", { isSignedOut: true }, async ({ page, t, gateway, account }) => {
-  await page.route("**/auth/login", (route) => route.fulfill(buildProblem(403, "password_change_required")));
+  await page.route("**/auth/login", (route) =>
+    route.fulfill(buildProblem(403, "password_change_required")),
+  );
   await submitForm(page, t, gateway.url, account);
   await page.getByText(t("connect.newPassword.title")).waitFor();
 });

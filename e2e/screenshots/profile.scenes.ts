@@ -7,8 +7,16 @@ import type { Fixtures } from "../support/fixtures";
 import { defineScene } from "./support/define-scene";
 
 const TEXTS = {
-  en: { subject: "Warehouse lease", comment: "Checked with Legal", task: "Check the delivery schedule" },
-  ru: { subject: "Аренда склада", comment: "Проверено с юристами", task: "Проверить график поставок" },
+  en: {
+    subject: "Warehouse lease",
+    comment: "Checked with Legal",
+    task: "Check the delivery schedule",
+  },
+  ru: {
+    subject: "Аренда склада",
+    comment: "Проверено с юристами",
+    task: "Проверить график поставок",
+  },
 };
 
 type QueueContext = Pick<Fixtures, "language" | "setOffline"> & { page: Page; t: TFunction };
@@ -17,10 +25,16 @@ type QueueContext = Pick<Fixtures, "language" | "setOffline"> & { page: Page; t:
 async function fillQueue({ page, t, language, setOffline }: QueueContext) {
   const { subject, comment, task } = TEXTS[language];
   await page.getByText(t("profile.allSynced")).waitFor();
-  await page.evaluate((action) => paraph.client.outbox.enqueueActions([action]), buildCompletionAction({ id: "unknown", subject }, comment));
+  await page.evaluate(
+    (action) => paraph.client.outbox.enqueueActions([action]),
+    buildCompletionAction({ id: "unknown", subject }, comment),
+  );
   await page.getByText(t("errors.not_found")).waitFor();
   await setOffline(true);
-  await page.evaluate((action) => paraph.client.outbox.enqueueActions([action]), buildStartTaskAction(task));
+  await page.evaluate(
+    (action) => paraph.client.outbox.enqueueActions([action]),
+    buildStartTaskAction(task),
+  );
   await page.getByText(t("profile.waitingForConnection")).waitFor();
 }
 

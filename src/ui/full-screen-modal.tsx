@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { Modal } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { ScreenHeader } from "./headers";
 import { Screen } from "./screen";
 import { SideInsets } from "./side-insets";
+import { useIsMotionReduced } from "./use-is-motion-reduced";
 
 type FullScreenModalProps = {
   isOpen: boolean;
@@ -22,7 +22,7 @@ export function FullScreenModal({
   actions,
   children,
 }: FullScreenModalProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <Modal
       visible={isOpen}

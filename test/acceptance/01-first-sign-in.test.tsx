@@ -11,7 +11,9 @@ afterAll(() => gateway.stop());
 it("opens Inbox with the last sync time after the first sign-in", async () => {
   const user = await createEmployee(gateway);
   const author = await createEmployee(gateway, "Mark Ellis");
-  await gateway.integration.putTasks([{ id: "report", authorId: author.id, subject: "Check the report", performerIds: [user.id] }]);
+  await gateway.integration.putTasks([
+    { id: "report", authorId: author.id, subject: "Check the report", performerIds: [user.id] },
+  ]);
   const app = await mountApp(gateway.url);
 
   await submitConnectForm(` ${app.proxy.url}/ `, user);

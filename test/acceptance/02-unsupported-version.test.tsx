@@ -5,7 +5,9 @@ import { mountApp } from "../support/mount-app";
 import { createEmployee, startTestGateway, type TestGateway } from "../support/test-gateway";
 
 let gateway: TestGateway;
-beforeAll(async () => void (gateway = await startTestGateway({ settings: { BACKEND_VERSION: "3.9.0" } })));
+beforeAll(
+  async () => void (gateway = await startTestGateway({ settings: { BACKEND_VERSION: "3.9.0" } })),
+);
 afterAll(() => gateway.stop());
 
 it("stays on Connect when the back end's version is unsupported", async () => {
@@ -14,6 +16,8 @@ it("stays on Connect when the back end's version is unsupported", async () => {
 
   await submitConnectForm(app.proxy.url, user);
 
-  expect(await screen.findByRole("alert", { name: "Unsupported server version" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("alert", { name: "Unsupported server version" }),
+  ).toBeOnTheScreen();
   expect(app.getPathname()).toBe("/connect");
 });

@@ -12,7 +12,11 @@ async function startSignOutWithUnsyncedChanges() {
   const user = await createEmployee(gateway);
   const app = await mountApp(gateway.url, { user, path: "/profile" });
   await app.setOffline(true);
-  await app.client.outbox.enqueueActions(["Order paper", "Book a room"].map((subject) => buildStartTaskAction(subject, { performerIds: [user.id] })));
+  await app.client.outbox.enqueueActions(
+    ["Order paper", "Book a room"].map((subject) =>
+      buildStartTaskAction(subject, { performerIds: [user.id] }),
+    ),
+  );
   fireEvent.press(await screen.findByRole("button", { name: "Sign out" }));
   await screen.findByText("2 changes have not been synced and will be lost.");
   return app;

@@ -3,7 +3,10 @@ import { randomUUID } from "node:crypto";
 import type { Assignment, CreateTaskRequest } from "@/api/generated";
 import type { OutboxAction } from "@/sync/outbox/outbox-item";
 
-export function buildCompletionAction(assignment: Pick<Assignment, "id" | "subject">, comment: string | null = null): OutboxAction {
+export function buildCompletionAction(
+  assignment: Pick<Assignment, "id" | "subject">,
+  comment: string | null = null,
+): OutboxAction {
   return {
     entity: "assignment",
     op: "complete",
@@ -13,12 +16,25 @@ export function buildCompletionAction(assignment: Pick<Assignment, "id" | "subje
   };
 }
 
-export function buildStartTaskAction(subject: string, overrides: Partial<CreateTaskRequest["payload"]> = {}): OutboxAction {
+export function buildStartTaskAction(
+  subject: string,
+  overrides: Partial<CreateTaskRequest["payload"]> = {},
+): OutboxAction {
   return {
     entity: "task",
     op: "create",
     entityId: randomUUID(),
     title: subject,
-    payload: { parentTaskId: null, subject, body: "", kind: "simple", routing: "parallel", performerIds: ["colleague"], deadline: null, attachmentRefs: [], ...overrides },
+    payload: {
+      parentTaskId: null,
+      subject,
+      body: "",
+      kind: "simple",
+      routing: "parallel",
+      performerIds: ["colleague"],
+      deadline: null,
+      attachmentRefs: [],
+      ...overrides,
+    },
   };
 }

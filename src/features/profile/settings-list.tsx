@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { StorageRow } from "@/features/files/storage-row";
+import { OpenNextRow } from "@/features/inbox/open-next-row";
 import { NotificationsRow } from "@/features/notifications/notifications-row";
 import { CertificatesRow } from "@/features/signing/certificates-row";
-import { OpenNextRow } from "@/features/inbox/open-next-row";
 import { useTranslation } from "@/i18n";
 import { SettingsRow } from "@/ui/settings-row";
 

@@ -1,16 +1,16 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { useAppSelector } from "@/state/app-state-provider";
 import { selectAccount } from "@/sync/session/account-slice";
+import { useIsMotionReduced } from "@/ui/use-is-motion-reduced";
 
 import { SessionEffects } from "./session-effects";
 
 /** A route that is missing here would open without an account, so every route is listed. */
 export function RootNavigator(): ReactElement {
   const hasInitialSync = useAppSelector((state) => Boolean(selectAccount(state)?.lastSyncAt));
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <>
       <Stack

@@ -2,7 +2,7 @@ import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
 import CloudUploadIcon from "@hugeicons/core-free-icons/CloudUploadIcon";
 import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
 import LockPasswordIcon from "@hugeicons/core-free-icons/LockPasswordIcon";
-import WifiDisconnected01Icon from "@hugeicons/core-free-icons/WifiDisconnected01Icon";
+import WifiOff01Icon from "@hugeicons/core-free-icons/WifiOff01Icon";
 
 import type { TFunction } from "@/i18n";
 import type { Tone } from "@/theme/colors";
@@ -22,7 +22,7 @@ export function getBannerContent(state: BannerState, t: TFunction): BannerConten
   switch (state.kind) {
     case "offline":
       return {
-        icon: WifiDisconnected01Icon,
+        icon: WifiOff01Icon,
         tone: "neutral",
         title: t("sync.banner.offline"),
         message:

@@ -58,7 +58,9 @@ it("resumes an interrupted initial sync on Retry", async () => {
 
 it("signs in with a new password in place of a one-time one", async () => {
   const app = await renderApp({ isSignedIn: false });
-  const signIn = jest.spyOn(app.client, "signIn").mockRejectedValueOnce(new GatewayError("password_change_required"));
+  const signIn = jest
+    .spyOn(app.client, "signIn")
+    .mockRejectedValueOnce(new GatewayError("password_change_required"));
   await submitConnectForm(app.proxy.url);
 
   fireEvent.changeText(await screen.findByLabelText("New password"), "my own password");
@@ -66,7 +68,12 @@ it("signs in with a new password in place of a one-time one", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Save and sign in" }));
 
   await screen.findByRole("tab", { name: "Profile" });
-  expect(signIn).toHaveBeenLastCalledWith({ serverUrl: app.proxy.url, login: "anna", password: "test-password", newPassword: "my own password" });
+  expect(signIn).toHaveBeenLastCalledWith({
+    serverUrl: app.proxy.url,
+    login: "anna",
+    password: "test-password",
+    newPassword: "my own password",
+  });
 });
 
 it("tells the user that an administrator erased the device", async () => {

@@ -11,14 +11,26 @@ it.each([
   expect(parseGatewayAddress(input, false)).toEqual({ serverUrl });
 });
 
-it.each(["docs example.com", "https://", "https//docs.example.com", "https:/docs.example.com", "ftp://docs.example.com", "anna@example.com", "docs.example.com:port"])("refuses %j", (input) => {
+it.each([
+  "docs example.com",
+  "https://",
+  "https//docs.example.com",
+  "https:/docs.example.com",
+  "ftp://docs.example.com",
+  "anna@example.com",
+  "docs.example.com:port",
+])("refuses %j", (input) => {
   expect(parseGatewayAddress(input, true)).toEqual({ problem: "addressInvalid" });
 });
 
 it("refuses HTTP in the production variant", () => {
-  expect(parseGatewayAddress("http://docs.example.com", false)).toEqual({ problem: "addressInsecure" });
+  expect(parseGatewayAddress("http://docs.example.com", false)).toEqual({
+    problem: "addressInsecure",
+  });
 });
 
 it("accepts HTTP in the development variant", () => {
-  expect(parseGatewayAddress("http://localhost:3000", true)).toEqual({ serverUrl: "http://localhost:3000" });
+  expect(parseGatewayAddress("http://localhost:3000", true)).toEqual({
+    serverUrl: "http://localhost:3000",
+  });
 });

@@ -8,7 +8,10 @@ const assignment = buildAssignment({ subject: "Warehouse lease" });
 const contract = buildDocument({ name: "Supply contract" });
 
 function renderProfile() {
-  return renderApp({ path: "/profile", rows: { assignments: [assignment], documents: [contract] } });
+  return renderApp({
+    path: "/profile",
+    rows: { assignments: [assignment], documents: [contract] },
+  });
 }
 
 it("sends a queued change when the network returns", async () => {
@@ -38,7 +41,9 @@ it("names the changed document and offers Review, never Retry", async () => {
 
   await app.client.outbox.enqueueActions([buildCompletionAction(assignment)]);
 
-  expect(await screen.findByText("“Supply contract” changed after you reviewed it")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("“Supply contract” changed after you reviewed it"),
+  ).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Review" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
 });
@@ -46,7 +51,10 @@ it("names the changed document and offers Review, never Retry", async () => {
 it("sends every failed change on Retry all", async () => {
   const app = await renderProfile();
   app.gateway.switches.mode = "403";
-  await app.client.outbox.enqueueActions([buildStartTaskAction("One"), buildStartTaskAction("Two")]);
+  await app.client.outbox.enqueueActions([
+    buildStartTaskAction("One"),
+    buildStartTaskAction("Two"),
+  ]);
   const retryButton = await screen.findByRole("button", { name: "Retry all" });
 
   app.gateway.switches.mode = "normal";
@@ -60,7 +68,9 @@ it("lists five changes of a long queue and counts the rest", async () => {
   const app = await renderProfile();
   await app.setOffline(true);
 
-  await app.client.outbox.enqueueActions(Array.from({ length: 300 }, (_, index) => buildStartTaskAction(`Task ${index}`)));
+  await app.client.outbox.enqueueActions(
+    Array.from({ length: 300 }, (_, index) => buildStartTaskAction(`Task ${index}`)),
+  );
 
   expect(await screen.findByRole("button", { name: "Show more (295)" })).toBeOnTheScreen();
 });
@@ -69,7 +79,10 @@ describe("Discard", () => {
   async function openDiscardDialog() {
     const app = await renderProfile();
     const parent = buildStartTaskAction("Audit");
-    const subtask = buildStartTaskAction("Count stock", { parentTaskId: parent.entityId, body: "Aisles 1 to 4" });
+    const subtask = buildStartTaskAction("Count stock", {
+      parentTaskId: parent.entityId,
+      body: "Aisles 1 to 4",
+    });
     app.gateway.refuseNextItem(422, "performer_inactive");
     await app.client.outbox.enqueueActions([parent, subtask]);
     fireEvent.press(await screen.findByRole("button", { name: "Discard" }));

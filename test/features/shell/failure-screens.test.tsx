@@ -20,7 +20,9 @@ it("leads from an unknown link back to the tabs", async () => {
 
 it("opens the app once unreadable storage can be read again", async () => {
   const adapters = createFakeAdapters();
-  const listKeys = jest.spyOn(adapters.storage, "listKeys").mockRejectedValue(new Error("I/O error"));
+  const listKeys = jest
+    .spyOn(adapters.storage, "listKeys")
+    .mockRejectedValue(new Error("I/O error"));
   await renderApp({ adapters, isSignedIn: false });
   await screen.findByText("Could not open your data");
 
