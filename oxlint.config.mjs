@@ -16,7 +16,24 @@ const LAYER_DEPENDENCIES = {
 
 /** A feature imports only the features before it, so features form no cycle. */
 const FEATURE_ORDER = [
-  "sync-status", "connect", "people", "directory", "files", "viewer", "signing", "documents", "attachments", "tasks", "notifications", "assignments", "inbox", "search", "security", "profile", "shell",
+  "sync-status",
+  "connect",
+  "dates",
+  "people",
+  "directory",
+  "files",
+  "viewer",
+  "signing",
+  "documents",
+  "attachments",
+  "tasks",
+  "notifications",
+  "assignments",
+  "inbox",
+  "search",
+  "security",
+  "profile",
+  "shell",
 ];
 
 const BARREL_MODULES = ["@hugeicons/core-free-icons", "date-fns", "date-fns/locale"];

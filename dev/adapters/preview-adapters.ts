@@ -6,6 +6,7 @@ import { systemClock } from "@/platform/system-clock";
 
 import { version } from "../../package.json";
 import { previewAppearance } from "./appearance";
+import { browserDatePicker } from "./date-picker";
 import { browserExternalApps } from "./external-apps";
 import { browserFilePicker } from "./file-picker";
 import { createBrowserFileStorage } from "./file-storage";
@@ -21,6 +22,7 @@ export function createPreviewAdapters(): Adapters {
     secureStorage: createPreviewSecureStorage(),
     files: createBrowserFileStorage(),
     filePicker: browserFilePicker,
+    datePicker: browserDatePicker,
     externalApps: browserExternalApps,
     random: {
       createUuid: randomUUID,

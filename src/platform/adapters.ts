@@ -1,5 +1,6 @@
 import type { SystemAppearance } from "./appearance";
 import type { CertStoreFactory } from "./cert-store";
+import type { DatePicker } from "./date-picker";
 import type { ExternalApps } from "./external-apps";
 import type { FilePicker } from "./file-picker";
 import type { FileStorage } from "./file-storage";
@@ -48,6 +49,7 @@ export type Adapters = {
   secureStorage: SecureStorage;
   files: FileStorage;
   filePicker: FilePicker;
+  datePicker: DatePicker;
   externalApps: ExternalApps;
   random: RandomSource;
   clock: Clock;

@@ -21,6 +21,7 @@ function createDefaultAdapters() {
     secureStorage: new MemorySecureStorage(),
     files: new FakeFileStorage(),
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
+    datePicker: { presentation: "dialog", pickDate: jest.fn().mockResolvedValue(null) },
     externalApps: {
       openFile: jest.fn().mockResolvedValue(undefined),
       shareFile: jest.fn().mockResolvedValue(undefined),

@@ -18,6 +18,8 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Protected guard={hasInitialSync}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="directories" />
+          <Stack.Screen name="record/[id]" />
           <Stack.Screen name="notices" />
           <Stack.Screen name="settings/notifications" />
           <Stack.Screen name="settings/certificates" />

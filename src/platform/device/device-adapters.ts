@@ -9,6 +9,7 @@ import { deviceAppearance } from "./appearance";
 import { deviceBackgroundSync } from "./background-sync";
 import { readBuildSettings } from "./build-settings";
 import { startCrashReporter } from "./crash-reporter";
+import { deviceDatePicker } from "./date-picker";
 import { deviceExternalApps } from "./external-apps";
 import { deviceFilePicker } from "./file-picker";
 import { createDeviceFileStorage } from "./file-storage";
@@ -27,6 +28,7 @@ export function createDeviceAdapters(): Adapters {
     secureStorage: deviceSecureStorage,
     files: createDeviceFileStorage(),
     filePicker: deviceFilePicker,
+    datePicker: deviceDatePicker,
     externalApps: deviceExternalApps,
     random: deviceRandomSource,
     clock: systemClock,

@@ -35,3 +35,7 @@ export const syncStatusSlice = createSlice({
 export function selectSyncStatus(state: { syncStatus: SyncStatus }): SyncStatus {
   return state.syncStatus;
 }
+
+export function selectIsReplicaLoaded(state: { syncStatus: SyncStatus }): boolean {
+  return state.syncStatus.loadPhase === "loaded";
+}

@@ -16,3 +16,4 @@ export { editor } from "./editor";
 export { files } from "./files";
 export { formalized } from "./formalized";
 export { viewer } from "./viewer";
+export { directory } from "./directory";

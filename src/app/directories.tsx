@@ -1,0 +1,1 @@
+export { DirectoriesScreen as default } from "@/features/directory/directories-screen";

@@ -1,0 +1,18 @@
+export const directory = {
+  title: "Directories",
+  search: "Title or any field",
+  recordCount_one: "{{count, number}} record",
+  recordCount_other: "{{count, number}} records",
+  noDirectories: "No directories",
+  noRecords: "No records",
+  noRecordsHint: "Records that your organisation adds appear here after the next sync.",
+  noMatches: "No records found",
+  noMatchesHint: "Check the spelling, or try fewer words.",
+  noSelection: "Choose a record",
+  noSelectionHint: "Its card opens here.",
+  noFields: "This record has no other details.",
+  notFound: "Record not found",
+  notFoundHint: "It was removed from its directory, or has not reached this device yet.",
+  open: "Open directories",
+  send: "Send as attachment",
+} as const;
