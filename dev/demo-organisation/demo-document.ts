@@ -5,6 +5,7 @@ import mime from "mime";
 
 import type { Document } from "@/api/generated";
 
+import type { UpsertDocumentsData } from "../gateway/generated";
 import type { IntegrationClient } from "../gateway/integration-client";
 
 export type DemoDocument = Pick<
@@ -21,13 +22,18 @@ export type DemoDocument = Pick<
 export async function uploadDemoDocument(
   integration: IntegrationClient,
   document: DemoDocument,
-): Promise<object> {
+): Promise<UpsertDocumentsData["body"]["documents"][number]> {
   const versions = await Promise.all(
     document.versions.map(async ({ sourceFile, createdAt }, index) => {
       const id = `${document.id}-v${index + 1}`;
       await integration.putFile(id, await readFile(path.join(__dirname, "files", sourceFile)));
       const fileName = `${document.name}${path.extname(sourceFile)}`;
-      return { id, fileName, mime: mime.getType(sourceFile), createdAt };
+      return {
+        id,
+        fileName,
+        mime: mime.getType(sourceFile) ?? "application/octet-stream",
+        createdAt,
+      };
     }),
   );
   return { ...document, createdAt: versions[0]?.createdAt, versions };

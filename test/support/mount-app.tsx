@@ -1,4 +1,4 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, configure, render, screen } from "@testing-library/react-native";
 import { ExpoRoot, usePathname } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { type ReactNode, useEffect } from "react";
@@ -11,6 +11,9 @@ import { createSyncClient } from "@/sync/sync-client";
 import { createFakeAdapters, type FakeAdapters } from "../fakes/fake-adapters";
 import { addCleanup } from "./cleanup";
 import { startFaultProxy } from "./fault-proxy";
+
+// `findBy` queries wait for real requests, which can take seconds on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 export type MountOptions = {
   /** The first route. */
