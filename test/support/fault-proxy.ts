@@ -53,7 +53,8 @@ export async function startFaultProxy(gatewayUrl: string, { pathPrefix = "" } = 
       { hostname, port, method, path, headers, agent: false },
       (answer) => {
         if (fault === "dropResponse") return answer.resume().on("end", () => response.destroy());
-        response.writeHead(answer.statusCode ?? 502, answer.headers);
+        // An idle socket that expires while a slow render blocks the event loop would fail a request.
+        response.writeHead(answer.statusCode ?? 502, { ...answer.headers, connection: "close" });
         return pipeline(answer, response, (error) => error && response.destroy());
       },
     );
