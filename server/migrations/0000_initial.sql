@@ -167,7 +167,7 @@ CREATE TABLE "feed_entries" (
 	"revision" bigint NOT NULL,
 	"is_deletion" boolean NOT NULL,
 	"changed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "feed_entries_feed_id_entity_entity_id_pk" PRIMARY KEY("feed_id","entity","entity_id")
+	CONSTRAINT "feed_entries_entity_id_entity_feed_id_pk" PRIMARY KEY("entity_id","entity","feed_id")
 );
 --> statement-breakpoint
 CREATE TABLE "file_uploads" (

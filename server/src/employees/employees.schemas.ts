@@ -35,5 +35,9 @@ export const employeeInputSchema = z.object({
 });
 export type EmployeeInput = z.infer<typeof employeeInputSchema>;
 
-export const employeeBatchSchema = z.object({ employees: z.array(employeeInputSchema) });
+const MAX_BATCH_ROW_COUNT = 200_000;
+
+export const employeeBatchSchema = z.object({
+  employees: z.array(employeeInputSchema).max(MAX_BATCH_ROW_COUNT),
+});
 export type EmployeeBatch = z.infer<typeof employeeBatchSchema>;

@@ -24,7 +24,8 @@ export const feedEntries = pgTable(
     changedAt: timestampColumn().notNull().defaultNow(),
   },
   (table) => [
-    primaryKey({ columns: [table.feedId, table.entity, table.entityId] }),
+    // feedId comes last, so that the planner never prefers this key to the revision index.
+    primaryKey({ columns: [table.entityId, table.entity, table.feedId] }),
     index("feed_entries_revision_index").on(table.feedId, table.revision),
     index("feed_entries_tombstone_index")
       .on(table.changedAt)

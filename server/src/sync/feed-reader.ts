@@ -1,4 +1,4 @@
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, gt, lte } from "drizzle-orm";
 
 import type { Transaction } from "../database/database.js";
 import { feedEntries } from "../feed/feed.tables.js";
@@ -9,6 +9,8 @@ import type { SyncEntity, SyncRow } from "./sync.schemas.js";
 
 /** Bounds the rows that are loaded and then left for the next page. */
 const SLICE_ENTRY_COUNT = 500;
+/** After a bulk load, stale statistics make PostgreSQL sort the whole range that a query names. */
+const REVISION_WINDOW = 2000;
 
 interface FeedEntry {
   entity: SyncEntity;
@@ -31,9 +33,13 @@ export class FeedReader {
   async readFeed(feedId: string, start: FeedPosition, headRevision: number): Promise<FeedPosition> {
     let { revision } = start;
     while (revision < headRevision && this.page.getFreeEntryCount() > 0) {
-      const entries = await this.selectEntries(feedId, revision);
-      // The remaining revisions belonged to tombstones that have been purged.
-      if (entries.length === 0) return { ...start, revision: headRevision };
+      const windowEnd = Math.min(headRevision, revision + REVISION_WINDOW);
+      const entries = await this.selectEntries(feedId, revision, windowEnd);
+      // Rows that changed again and purged tombstones leave gaps.
+      if (entries.length === 0) {
+        revision = windowEnd;
+        continue;
+      }
       const backlog = entries.filter((entry) => entry.revision <= start.backlogRevision);
       const isBacklog = backlog.length > 0;
       revision = await this.addEntries(isBacklog ? backlog : entries, isBacklog);
@@ -41,12 +47,22 @@ export class FeedReader {
     return { ...start, revision };
   }
 
-  private selectEntries(feedId: string, afterRevision: number): Promise<FeedEntry[]> {
+  private selectEntries(
+    feedId: string,
+    afterRevision: number,
+    lastRevision: number,
+  ): Promise<FeedEntry[]> {
     const { entity, entityId, revision, isDeletion } = feedEntries;
     return this.transaction
       .select({ entity, entityId, revision, isDeletion })
       .from(feedEntries)
-      .where(and(eq(feedEntries.feedId, feedId), gt(revision, afterRevision)))
+      .where(
+        and(
+          eq(feedEntries.feedId, feedId),
+          gt(revision, afterRevision),
+          lte(revision, lastRevision),
+        ),
+      )
       .orderBy(revision)
       .limit(Math.min(SLICE_ENTRY_COUNT, this.page.getFreeEntryCount()));
   }

@@ -35,6 +35,15 @@ it("splits a large download into pages that hold each row once", async () => {
   expect(rows.map((row) => row.id).toSorted()).toEqual(ids.toSorted());
 });
 
+it("reads past a long run of revisions that later changes replaced", async () => {
+  const user = await gateway.createUser();
+  const ids = buildIds("rewritten", 2500);
+  await feed.writeRows(user.id, ids);
+  await feed.writeRows(user.id, ids);
+
+  expect((await user.pullAll()).changes.notifications).toHaveLength(2500);
+});
+
 it("ends a page early when its rows are large", async () => {
   const user = await gateway.createUser();
   await feed.writeRows(user.id, buildIds("large", 200), { body: "я".repeat(20_000) });
