@@ -55,7 +55,7 @@ export class ApiKeysService {
   }
 
   listKeys(): Promise<ApiKeySummary[]> {
-    const { keyHash, ...columns } = getTableColumns(apiKeys);
+    const { keyHash: _keyHash, ...columns } = getTableColumns(apiKeys);
     return this.database.select(columns).from(apiKeys).orderBy(desc(apiKeys.createdAt));
   }
 

@@ -27,7 +27,7 @@ function convertNamedSchemas(): Record<string, object> {
   return Object.fromEntries(
     Object.entries(schemas)
       .toSorted(([first], [second]) => first.localeCompare(second, "en"))
-      .map(([name, { $id, id, ...schema }]) => [name, schema]),
+      .map(([name, { $id: _uri, id: _id, ...schema }]) => [name, schema]),
   );
 }
 
@@ -35,7 +35,10 @@ function convertRouteSchema(schema: unknown): { schema: object } | undefined {
   if (!(schema instanceof z.ZodType)) return undefined;
   const id = schema.meta()?.id;
   if (id) return { schema: { $ref: `#/components/schemas/${id}` } };
-  const { definitions, ...inlineSchema } = z.toJSONSchema(schema, JSON_SCHEMA_OPTIONS);
+  const { definitions: _definitions, ...inlineSchema } = z.toJSONSchema(
+    schema,
+    JSON_SCHEMA_OPTIONS,
+  );
   return { schema: inlineSchema };
 }
 
