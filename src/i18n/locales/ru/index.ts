@@ -17,3 +17,4 @@ export { files } from "./files";
 export { formalized } from "./formalized";
 export { viewer } from "./viewer";
 export { directory } from "./directory";
+export { documents } from "./documents";
