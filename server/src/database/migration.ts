@@ -33,10 +33,10 @@ async function createDatabase(databaseUrl: string): Promise<void> {
 }
 
 async function assertUnicodeLocale(client: pg.Client): Promise<void> {
-  const { rowCount } = await client.query("select 1 where show_trgm('договор') <> '{}'");
+  const { rowCount } = await client.query("select 1 where lower('ДОГОВОР') = 'договор'");
   if (rowCount === 1) return;
   throw new Error(
-    "The database's locale cannot index Cyrillic text: create it with ENCODING UTF8 LOCALE 'C.UTF-8'.",
+    "The database's locale cannot fold Cyrillic case: create it with ENCODING UTF8 LOCALE 'C.UTF-8'.",
   );
 }
 
@@ -49,7 +49,6 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   });
   try {
     await client.query("select pg_advisory_lock($1)", [ADVISORY_LOCK_KEYS.migration]);
-    await client.query("create extension if not exists pg_trgm");
     await assertUnicodeLocale(client);
     const database = drizzle(client, { casing: "snake_case" });
     await migrate(database, MIGRATION_OPTIONS);
