@@ -1,6 +1,6 @@
 import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
 import FileNotFoundIcon from "@hugeicons/core-free-icons/FileNotFoundIcon";
-import { router, type ErrorBoundaryProps } from "expo-router";
+import { router, useSegments, type ErrorBoundaryProps } from "expo-router";
 import { useEffect, type ComponentProps, type ReactElement } from "react";
 
 import { useTranslation } from "@/i18n";
@@ -11,7 +11,9 @@ import { ScreenBody } from "@/ui/screen-body";
 
 import { PreferencesProvider } from "./preferences-provider";
 
-function MessageScreen(props: ComponentProps<typeof EmptyState>): ReactElement {
+type MessageProps = ComponentProps<typeof EmptyState>;
+
+function MessageScreen(props: MessageProps): ReactElement {
   return (
     <Screen>
       <ScreenBody>
@@ -47,19 +49,43 @@ export function StorageFailureScreen(): ReactElement {
   );
 }
 
-/** Replaces the root layout, so it provides the theme itself. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+function CrashMessage({
+  error,
+  action,
+}: { error: Error } & Pick<MessageProps, "action">): ReactElement {
   const { t } = useTranslation();
   const { crashReporter } = useAdapters();
   useEffect(() => crashReporter.reportError(error), [crashReporter, error]);
   return (
+    <MessageScreen
+      icon={AlertCircleIcon}
+      tone="danger"
+      title={t("shell.crash.title")}
+      message={t("shell.crash.message")}
+      action={action}
+    />
+  );
+}
+
+/** Replaces only the screen that threw, so the tabs and the screens under it keep working. */
+export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  const [firstSegment] = useSegments();
+  const isTopLevel = firstSegment === "(tabs)" || firstSegment === "connect";
+  const action = isTopLevel
+    ? { label: t("common.retry"), onPress: () => void retry() }
+    : { label: t("shell.backToInbox"), onPress: () => router.dismissTo("/") };
+  return <CrashMessage error={error} action={action} />;
+}
+
+/** Replaces the root layout, so it provides the theme itself. */
+export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
     <PreferencesProvider>
-      <MessageScreen
-        icon={AlertCircleIcon}
-        tone="danger"
-        title={t("shell.crash.title")}
-        message={t("shell.crash.message")}
-        action={{ label: t("shell.backToInbox"), onPress: () => void retry() }}
+      <CrashMessage
+        error={error}
+        action={{ label: t("common.retry"), onPress: () => void retry() }}
       />
     </PreferencesProvider>
   );

@@ -5,6 +5,7 @@ import { useAppSelector } from "@/state/app-state-provider";
 import { selectAccount } from "@/sync/session/account-slice";
 import { useIsMotionReduced } from "@/ui/use-is-motion-reduced";
 
+import { ScreenErrorBoundary } from "./failure-screens";
 import { SessionEffects } from "./session-effects";
 
 /** A route that is missing here would open without an account, so every route is listed. */
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactElement {
   return (
     <>
       <Stack
+        unstable_screenErrorBoundary={ScreenErrorBoundary}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
       >
         <Stack.Protected guard={hasInitialSync}>

@@ -104,3 +104,23 @@ describe("Discard", () => {
     expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
   });
 });
+
+it("shows both values of a field that someone else changed", async () => {
+  const app = await renderProfile();
+  const conflicts = [{ key: null, value: "Supply deal", serverValue: "Supply agreement" }];
+  app.gateway.refuseNextItem(409, "field_conflict", { conflicts });
+
+  await app.client.outbox.enqueueActions([
+    {
+      entity: "document",
+      op: "update",
+      entityId: contract.id,
+      title: contract.name,
+      payload: { changes: [{ key: null, baseValue: contract.name, value: "Supply deal" }] },
+    },
+  ]);
+
+  expect(
+    await screen.findByText("Name: yours is “Supply deal”, the server has “Supply agreement”"),
+  ).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ export const sync = {
   review: "Review",
   signIn: "Sign in",
   show: "Show",
-  actionLabel: "{{action}}: {{title}}",
+
   comment: "Your comment: “{{comment}}”",
   documentChanged: "“{{name}}” changed after you reviewed it",
   performerInactive: "{{name}} no longer works here",
@@ -52,7 +52,7 @@ export const sync = {
   },
   discardDialog: {
     title: "Discard this change?",
-    message: "{{title}} will not be sent.",
+    message: "It will not be sent: {{title}}.",
     dependants: "These depend on it and are discarded too:",
     losses: "You will lose:",
     file: "The file {{text}}",

@@ -10,7 +10,7 @@ export const sync: Translation<typeof english> = {
   review: "Проверить",
   signIn: "Войти",
   show: "Показать",
-  actionLabel: "{{action}}: {{title}}",
+
   comment: "Ваш комментарий: «{{comment}}»",
   documentChanged: "Документ «{{name}}» изменился после того, как вы его просмотрели",
   performerInactive: "{{name}} больше не работает",
