@@ -13,6 +13,7 @@ import { Text } from "@/ui/text";
 
 import { AssignmentOutcome } from "./assignment-outcome";
 import { AssignmentSummary } from "./assignment-summary";
+import { AttachmentPane } from "./attachment-pane";
 import { CommentField } from "./comment-field";
 import { DecisionBar } from "./decision-bar";
 import { DecisionFailure } from "./decision-failure";
@@ -65,6 +66,7 @@ export function AssignmentView(props: AssignmentViewProps): ReactElement {
           {task && <RouteHistory task={task} />}
           {isDecidable && <CommentField {...draft} />}
         </FormBody>
+        {pane.documentId !== undefined && <AttachmentPane documentId={pane.documentId} />}
       </View>
       {isDecidable && (
         <DecisionBar

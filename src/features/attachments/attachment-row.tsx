@@ -3,6 +3,7 @@ import FileSyncIcon from "@hugeicons/core-free-icons/FileSyncIcon";
 import type { ReactElement, ReactNode } from "react";
 
 import type { AttachmentRef } from "@/api/generated/types.gen";
+import { FileStateButton } from "@/features/files/file-state-button";
 import { useTranslation } from "@/i18n";
 import { useFormatters } from "@/i18n/formatters";
 import { useAppSelector } from "@/state/app-state-provider";
@@ -13,7 +14,7 @@ import { FileTile, IconTile } from "@/ui/tiles";
 type AttachmentRowProps = {
   attachment: AttachmentRef;
   onPress?: () => void;
-  /** A control at the end of the row, such as an editor's remove button. */
+  /** Replaces a document's download state, for example with a remove button. */
   action?: ReactNode;
   isHighlighted?: boolean;
 };
@@ -43,6 +44,7 @@ function DocumentRow({ attachment, ...rowProps }: AttachmentRowProps): ReactElem
       leading={<FileTile fileName={version.fileName} />}
       title={document.name}
       subtitle={details.filter(Boolean).join(" · ")}
+      action={rowProps.action ?? <FileStateButton document={document} version={version} />}
     />
   );
 }
