@@ -37,3 +37,10 @@ jest.mock("@expo/ui", () => ({
 
 // Answers arrive over real sockets, and a test's first render also compiles the screens.
 configure({ asyncUtilTimeout: 10_000 });
+
+// @exodus/bytes takes Node's Buffer as proof of a full TextDecoder, and Expo's decodes only UTF-8.
+// It detects the platform once, so it is loaded without Buffer, as on a phone.
+const nodeBuffer = globalThis.Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual("@exodus/bytes/utf8.js");
+Object.assign(globalThis, { Buffer: nodeBuffer });
