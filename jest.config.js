@@ -26,6 +26,12 @@ const commonConfig = {
 
 const reactNativeConfig = {
   ...commonConfig,
+  moduleNameMapper: {
+    ...commonConfig.moduleNameMapper,
+    // Metro takes this source too. Babel cannot find the worklets in the CommonJS build.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   resolver: "react-native-worklets/jest/resolver.js",
   setupFilesAfterEnv: ["<rootDir>/test/support/setup-react-native.ts"],
   transformIgnorePatterns: [

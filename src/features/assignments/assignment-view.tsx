@@ -1,18 +1,14 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import type { Assignment } from "@/api/generated/types.gen";
-import { AttachmentList } from "@/features/attachments/attachment-list";
-import { ParentChain } from "@/features/tasks/parent-chain";
-import { RouteHistory } from "@/features/tasks/route-history";
 import { useAppSelector } from "@/state/app-state-provider";
 import { selectFailedItem } from "@/sync/outbox/outbox-selectors";
-import { selectTasks } from "@/sync/views/row-selectors";
 import { FormBody } from "@/ui/screen-body";
-import { Text } from "@/ui/text";
 
+import { AssignmentBody } from "./assignment-body";
 import { AssignmentOutcome } from "./assignment-outcome";
-import { AssignmentSummary } from "./assignment-summary";
 import { AttachmentPane } from "./attachment-pane";
 import { CommentField } from "./comment-field";
 import { DecisionBar } from "./decision-bar";
@@ -28,23 +24,29 @@ type AssignmentViewProps = { assignment: Assignment; isAutoOpened: boolean; onDe
 
 export function AssignmentView(props: AssignmentViewProps): ReactElement {
   const { assignment, onDecided } = props;
-  const { id, taskId, instruction, attachmentRefs } = assignment;
-  const task = useAppSelector((state) => selectTasks(state).get(taskId));
+  const { id } = assignment;
   const failedItem = useAppSelector((state) => selectFailedItem(state, "assignment", id));
   const shownDocuments = useShownDocuments(listBoundDocumentIds(assignment));
   const pane = useAttachmentPane(assignment);
   const draft = useCommentDraft(id);
   const [choice, setChoice] = useState<SheetChoice>({ result: "rejected" });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   useReadMark(id);
+
+  function closeSheet(): void {
+    setIsSheetOpen(false);
+    // The text stays in the comment field and goes with any other decision, so it must be in view.
+    if (draft.value !== "") scrollView.current?.scrollToEnd();
+  }
 
   const isCompleted = assignment.state === "completed";
   const isDecidable = !isCompleted && failedItem === undefined;
   return (
     <>
       <View style={styles.columns}>
-        <FormBody style={styles.body}>
-          <AssignmentSummary assignment={assignment} />
+        <View style={styles.body}><FormBody ref={scrollView}>
+          <AssignmentBody assignment={assignment} pane={pane}>
           {failedItem && (
             <DecisionFailure
               assignmentId={id}
@@ -56,16 +58,9 @@ export function AssignmentView(props: AssignmentViewProps): ReactElement {
             />
           )}
           {isCompleted && <AssignmentOutcome assignment={assignment} draftComment={draft.value} />}
-          {instruction !== "" && <Text selectable>{instruction}</Text>}
-          <AttachmentList
-            attachments={attachmentRefs}
-            highlightedId={pane.documentId}
-            onOpen={pane.openAttachment}
-          />
-          {task && <ParentChain task={task} />}
-          {task && <RouteHistory task={task} />}
+          </AssignmentBody>
           {isDecidable && <CommentField {...draft} />}
-        </FormBody>
+        </FormBody></View>
         {pane.documentId !== undefined && <AttachmentPane documentId={pane.documentId} />}
       </View>
       {isDecidable && (
@@ -84,7 +79,7 @@ export function AssignmentView(props: AssignmentViewProps): ReactElement {
         choice={choice}
         assignment={assignment}
         draft={draft}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={closeSheet}
         onDecided={onDecided}
       />
     </>

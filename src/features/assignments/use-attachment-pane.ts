@@ -8,7 +8,7 @@ import { listDocumentIds } from "./decision-rules";
 
 const MIN_PANE_WINDOW_WIDTH = 1024;
 
-type AttachmentPane = {
+export type AttachmentPaneState = {
   /** The document beside the assignment. Undefined when there is none or no room for it. */
   documentId: string | undefined;
   openAttachment: (attachment: AttachmentRef) => void;
@@ -16,7 +16,7 @@ type AttachmentPane = {
 };
 
 /** On a landscape tablet a document opens beside its assignment, and a second tap opens its card. */
-export function useAttachmentPane(assignment: Assignment): AttachmentPane {
+export function useAttachmentPane(assignment: Assignment): AttachmentPaneState {
   const { width, height } = useWindowDimensions();
   const hasRoom = width >= MIN_PANE_WINDOW_WIDTH && width > height;
   const [chosenId, setChosenId] = useState(() => listDocumentIds(assignment)[0]);

@@ -50,6 +50,7 @@ function Row(props: AssignmentRowProps): ReactElement {
   const actionLabel = t(`assignments.actions.${action}`);
   // A swipe sends the draft, so the row shows it.
   const draftText = isDecidable && draft !== "" ? t("inbox.row.draft", { text: draft }) : null;
+  const highlightStyle = (isHighlighted || isChecked) && styles.highlighted;
   const labelParts = listRowLabelParts(assignment, { t, formatters, now });
 
   return (
@@ -73,7 +74,7 @@ function Row(props: AssignmentRowProps): ReactElement {
         }}
         onPress={() => (isCheckbox ? onToggle(id) : onOpen(id))}
         onLongPress={isDecidable ? () => onToggle(id) : undefined}
-        style={[styles.row, (isHighlighted || isChecked) && styles.highlighted]}
+        style={[styles.row, highlightStyle]}
       >
         {isCheckbox ? (
           <View style={styles.checkbox}>
@@ -88,7 +89,7 @@ function Row(props: AssignmentRowProps): ReactElement {
         )}
         <RowContent assignment={assignment} syncState={syncState} draftText={draftText} now={now} />
       </Pressable>
-      <Divider inset="text" />
+<View style={highlightStyle}><Divider inset="text" /></View>
     </SwipeAction>
   );
 }

@@ -10,7 +10,8 @@ import { openAttachment } from "@/features/attachments/attachment-list";
 import { useTranslation } from "@/i18n";
 import { createThemedStyles } from "@/theme/theme";
 import { spacing } from "@/theme/tokens";
-import { useShowSnackbar } from "@/ui/snackbar";
+import { ACTION_BAR_HEIGHT } from "@/ui/action-bar";
+import { useIsSnackbarVisible, useShowSnackbar } from "@/ui/snackbar";
 
 const PRIMARY_ACTIONS = ["complete", "approve", "sign"] as const;
 
@@ -19,6 +20,7 @@ export function SelectionBar({ assignments }: { assignments: Assignment[] }): Re
   const styles = useStyles();
   const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
+  const isSnackbarVisible = useIsSnackbarVisible();
   const shownDocuments = useShownDocuments(assignments.flatMap(listBoundDocumentIds));
   const groups = PRIMARY_ACTIONS.map((action) => ({
     action,
@@ -26,7 +28,7 @@ export function SelectionBar({ assignments }: { assignments: Assignment[] }): Re
   })).filter(({ rows }) => rows.length > 0);
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isSnackbarVisible && styles.aboveSnackbar]}>
       <DocumentNotices
         shownDocuments={shownDocuments}
         onOpenDocument={(refId) => openAttachment({ kind: "document", refId })}
@@ -58,4 +60,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  aboveSnackbar: { paddingBottom: ACTION_BAR_HEIGHT },
 }));
