@@ -1,6 +1,9 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes, spacing } from "@/theme/tokens";
@@ -24,7 +27,10 @@ export function ScreenBody({
 }
 
 /** A `ScreenBody` that keeps the focused field and its error above the keyboard and action bar. */
-export function FormBody({ contentContainerStyle, ...scrollProps }: ScrollViewProps): ReactElement {
+export function FormBody({
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <KeyboardAwareScrollView

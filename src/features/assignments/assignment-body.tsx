@@ -26,7 +26,11 @@ export function AssignmentBody({ assignment, pane, children }: AssignmentBodyPro
       <AssignmentSummary assignment={assignment} />
       {children}
       {instruction !== "" && <Text selectable>{instruction}</Text>}
-      <AttachmentList attachments={attachmentRefs} highlightedId={pane.documentId} onOpen={pane.openAttachment} />
+      <AttachmentList
+        attachments={attachmentRefs}
+        highlightedId={pane.documentId}
+        onOpen={pane.openAttachment}
+      />
       {task && <ParentChain task={task} />}
       {task && <RouteHistory task={task} />}
     </>

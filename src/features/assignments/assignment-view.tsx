@@ -45,22 +45,26 @@ export function AssignmentView(props: AssignmentViewProps): ReactElement {
   return (
     <>
       <View style={styles.columns}>
-        <View style={styles.body}><FormBody ref={scrollView}>
-          <AssignmentBody assignment={assignment} pane={pane}>
-          {failedItem && (
-            <DecisionFailure
-              assignmentId={id}
-              failedItem={failedItem}
-              onReviewDocument={(documentId) => {
-                shownDocuments.acceptChange(documentId);
-                pane.openDocument(documentId);
-              }}
-            />
-          )}
-          {isCompleted && <AssignmentOutcome assignment={assignment} draftComment={draft.value} />}
-          </AssignmentBody>
-          {isDecidable && <CommentField {...draft} />}
-        </FormBody></View>
+        <View style={styles.body}>
+          <FormBody ref={scrollView}>
+            <AssignmentBody assignment={assignment} pane={pane}>
+              {failedItem && (
+                <DecisionFailure
+                  assignmentId={id}
+                  failedItem={failedItem}
+                  onReviewDocument={(documentId) => {
+                    shownDocuments.acceptChange(documentId);
+                    pane.openDocument(documentId);
+                  }}
+                />
+              )}
+              {isCompleted && (
+                <AssignmentOutcome assignment={assignment} draftComment={draft.value} />
+              )}
+            </AssignmentBody>
+            {isDecidable && <CommentField {...draft} />}
+          </FormBody>
+        </View>
         {pane.documentId !== undefined && <AttachmentPane documentId={pane.documentId} />}
       </View>
       {isDecidable && (

@@ -89,7 +89,9 @@ function Row(props: AssignmentRowProps): ReactElement {
         )}
         <RowContent assignment={assignment} syncState={syncState} draftText={draftText} now={now} />
       </Pressable>
-<View style={highlightStyle}><Divider inset="text" /></View>
+      <View style={highlightStyle}>
+        <Divider inset="text" />
+      </View>
     </SwipeAction>
   );
 }

@@ -1,6 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildAssignment, buildCertificate, buildDocument } from "../../../dev/fake-gateway/row-builders";
+import {
+  buildAssignment,
+  buildCertificate,
+  buildDocument,
+} from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
 import { findRow, pressButton } from "../inbox/inbox-actions";
 
