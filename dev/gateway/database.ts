@@ -14,7 +14,10 @@ export function buildDatabaseUrl(databaseName: string): string {
   return Object.assign(new URL(DATABASE_URL), { pathname: databaseName }).href;
 }
 
-async function queryServer<Row extends object>(text: string, values?: string[]): Promise<Row[]> {
+export async function queryServer<Row extends object>(
+  text: string,
+  values?: string[],
+): Promise<Row[]> {
   const client = new Client({
     connectionString: buildDatabaseUrl("postgres"),
     connectionTimeoutMillis: 10_000,

@@ -4,17 +4,16 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { buildDatabaseUrl, dropDatabase, ensureDatabase } from "../../dev/gateway/database";
+import { buildDatabaseUrl, dropDatabase } from "../../dev/gateway/database";
 import {
-  createApiKey,
   createGatewayAdmin,
   type GatewayAdmin,
-  installLicence,
   type LicenceTerms,
 } from "../../dev/gateway/gateway-admin";
-import { runGatewayCommand, startGatewayProcess } from "../../dev/gateway/gateway-process";
+import { startGatewayProcess } from "../../dev/gateway/gateway-process";
 import { stopProcess } from "../../dev/processes/node-process";
 import { findFreePort } from "../../dev/processes/ports";
+import { createDatabaseFromTemplate, createDatabaseName } from "./template-database";
 
 export type TestGateway = GatewayAdmin & { stop: () => Promise<void> };
 
@@ -22,8 +21,8 @@ type Options = { licence?: LicenceTerms; settings?: Record<string, string> };
 
 /** Starts the real gateway on a temporary database, with a licence and an API key. */
 export async function startTestGateway(options: Options = {}): Promise<TestGateway> {
-  const databaseName = `paraph_test_${randomUUID().replaceAll("-", "")}`;
-  await ensureDatabase(databaseName);
+  const databaseName = createDatabaseName();
+  const apiKey = await createDatabaseFromTemplate(databaseName, options.licence ?? {});
   const settings = {
     DATABASE_URL: buildDatabaseUrl(databaseName),
     FILE_DIRECTORY: await mkdtemp(path.join(tmpdir(), "paraph-files-")),
@@ -41,11 +40,6 @@ export async function startTestGateway(options: Options = {}): Promise<TestGatew
   }
 
   try {
-    await runGatewayCommand(settings, ["migrate"]);
-    const [apiKey] = await Promise.all([
-      createApiKey(settings),
-      installLicence(settings, options.licence),
-    ]);
     settings.PORT = String(await findFreePort());
     gatewayProcess = await startGatewayProcess(settings);
     return { ...createGatewayAdmin(settings, apiKey), stop };
