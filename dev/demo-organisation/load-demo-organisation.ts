@@ -6,10 +6,12 @@ import { employees } from "./employees";
 import { headOffice } from "./head-office/head-office";
 import { notices } from "./notices";
 import { records } from "./records";
+import { loadDemoSignatures } from "./signatures";
 import { uralBranch } from "./ural-branch/ural-branch";
 
 /** Uses only `/integration` and the command line, and may run twice on one database. */
-export async function loadDemoOrganisation({ integration }: GatewayAdmin): Promise<void> {
+export async function loadDemoOrganisation(gateway: GatewayAdmin): Promise<void> {
+  const { integration } = gateway;
   const accounts = [...Object.values(DEMO_ACCOUNTS), ...Object.values(COLLEAGUE_ACCOUNTS)];
   await integration.putEmployees(
     employees.map((employee) => ({
@@ -25,4 +27,5 @@ export async function loadDemoOrganisation({ integration }: GatewayAdmin): Promi
     await integration.putTasks(tasks);
   }
   await integration.putNotices(notices);
+  await loadDemoSignatures(gateway);
 }

@@ -7,6 +7,7 @@ import { DocumentsService } from "../documents/documents.service.js";
 import { documentVersions } from "../documents/documents.tables.js";
 import type { WriteContext } from "../feed/write-context.js";
 import { ProblemError } from "../problems/problem-error.js";
+import { listDocumentIds } from "../tasks/routes/task-route.js";
 import type { SignaturePayload } from "./signatures.schemas.js";
 
 /** Decides whether an employee may sign a version, and locks the rows that the decision rests on. */
@@ -57,9 +58,7 @@ export class SigningTargetService {
     { documentId, reviewedDocuments }: SignaturePayload,
   ): Promise<void> {
     const { route } = await lockOpenAssignment(context.transaction, employeeId, assignmentId);
-    const documentIds = route.task.attachmentRefs
-      .filter(({ kind }) => kind === "document")
-      .map(({ refId }) => refId);
+    const documentIds = listDocumentIds(route.task);
     if (route.task.kind !== "sign" || !documentIds.includes(documentId)) {
       throw new ProblemError(
         "invalid_request",
