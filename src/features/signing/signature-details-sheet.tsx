@@ -10,6 +10,7 @@ import { Banner } from "@/ui/banner";
 import { KeyValueRow } from "@/ui/key-value-row";
 import { Sheet } from "@/ui/sheet";
 
+import { ShareButtons } from "./share-buttons";
 import { getSignatureStatus, hasNewerVersion, SIGNATURE_MARKS } from "./signature-status";
 import { formatThumbprint } from "./thumbprint";
 
@@ -34,6 +35,7 @@ export function SignatureDetailsSheet({
     <Sheet
       {...sheetProps}
       subtitle={version && `${document.name} · ${t("signing.version", { number: version.number })}`}
+      footer={version && <ShareButtons version={version} signature={signature} />}
     >
       <Banner {...SIGNATURE_MARKS[status]} message={t(`signing.validityDetail.${status}`)} />
       {hasNewerVersion(document, signature) && (

@@ -57,10 +57,13 @@ export const signing = {
   validTo: "Valid until",
   validityPeriod: "Validity",
   thumbprint: "Thumbprint",
-  shareDocument: "Document",
-  shareSignature: "Signature",
-  shareDocumentLabel: "Share the signed document",
-  shareSignatureLabel: "Share the signature file",
+  share: {
+    document: "Document",
+    signature: "Signature",
+    documentLabel: "Share the signed document",
+    signatureLabel: "Share the signature file",
+    failed: "Could not share the file",
+  },
 
   certificates: "Certificates",
   noCertificates: "No certificates",

@@ -62,10 +62,13 @@ export const signing: Translation<typeof english> = {
   validTo: "Действует до",
   validityPeriod: "Срок действия",
   thumbprint: "Отпечаток",
-  shareDocument: "Документ",
-  shareSignature: "Подпись",
-  shareDocumentLabel: "Поделиться подписанным документом",
-  shareSignatureLabel: "Поделиться файлом подписи",
+  share: {
+    document: "Документ",
+    signature: "Подпись",
+    documentLabel: "Поделиться подписанным документом",
+    signatureLabel: "Поделиться файлом подписи",
+    failed: "Не удалось поделиться файлом",
+  },
 
   certificates: "Сертификаты",
   noCertificates: "Сертификатов нет",
