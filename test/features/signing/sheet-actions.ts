@@ -6,7 +6,7 @@ export function pressSign() {
 }
 
 export async function openSignSheet() {
-  fireEvent.press((await screen.findAllByRole("button", { name: "Sign" }))[0]!);
+  fireEvent.press((await screen.findAllByRole("button", { name: /^Sign( \d+)?$/ }))[0]!);
   await screen.findByLabelText("Certificate");
 }
 
