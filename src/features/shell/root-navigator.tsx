@@ -20,6 +20,9 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Protected guard={hasInitialSync}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="task/[id]" />
+          <Stack.Screen name="task/new" />
+          <Stack.Screen name="send" />
           <Stack.Screen name="directories" />
           <Stack.Screen name="record/[id]" />
           <Stack.Screen name="notices" />

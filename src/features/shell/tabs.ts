@@ -1,4 +1,5 @@
 import InboxIcon from "@hugeicons/core-free-icons/InboxIcon";
+import Task01Icon from "@hugeicons/core-free-icons/Task01Icon";
 import UserCircleIcon from "@hugeicons/core-free-icons/UserCircleIcon";
 
 import type { TFunction } from "@/i18n";
@@ -7,6 +8,7 @@ import type { Tab } from "@/ui/tab-bar";
 export function listTabs(t: TFunction): Tab[] {
   return [
     { name: "index", label: t("shell.tabs.inbox"), icon: InboxIcon },
+    { name: "tasks", label: t("shell.tabs.tasks"), icon: Task01Icon },
     { name: "profile", label: t("shell.tabs.profile"), icon: UserCircleIcon },
   ];
 }

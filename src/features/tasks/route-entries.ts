@@ -4,6 +4,7 @@ import type { LocalTask } from "@/sync/views/local-rows";
 import type { TimelineEntry } from "@/ui/timeline";
 
 import { getStepStatus, STEP_APPEARANCES } from "./step-status";
+import { isActiveTask } from "./task-status";
 
 type RouteContext = {
   t: TFunction;
@@ -27,7 +28,8 @@ export function buildRouteEntries(task: LocalTask, context: RouteContext): Timel
   const lastEntry = entries.at(-1);
   const laterNames = listLaterPerformerIds(task, steps).map(context.getName);
   if (lastEntry && laterNames.length > 0) {
-    const laterText = context.t("taskRoute.then", { names: laterNames.join(", ") });
+    const key = isActiveTask(task) ? "taskRoute.then" : "taskRoute.notReached";
+    const laterText = context.t(key, { names: laterNames.join(", ") });
     lastEntry.subtitle = [lastEntry.subtitle, laterText].filter(Boolean).join("\n");
   }
   return entries;
@@ -49,8 +51,6 @@ function listFirstSteps({ performerIds, routing, state }: LocalTask): RouteStep[
 }
 
 function listLaterPerformerIds(task: LocalTask, steps: readonly RouteStep[]): string[] {
-  const isFinished = task.state === "completed" || task.state === "aborted";
-  if (isFinished || steps.some(({ result }) => result === "rejected")) return [];
   return task.performerIds.slice(Math.max(...steps.map(({ stepIndex }) => stepIndex)) + 1);
 }
 

@@ -3,4 +3,13 @@ export const attachments = {
   version: "version {{number}}",
   notArrived: "Not on this device yet",
   kinds: { document: "Document", record: "Directory record" },
+  picker: {
+    search: "Name or number",
+    source: "Attach from",
+    documents: "Documents",
+    noDocuments: "No documents found",
+    noDocumentsHint:
+      "Only documents on this device are listed. Open another one from Search first.",
+    limit: "A task can have up to {{limit}} attachments.",
+  },
 } as const;

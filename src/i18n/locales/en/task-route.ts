@@ -2,11 +2,13 @@ export const taskRoute = {
   history: "History",
   parents: "Part of",
   then: "Then {{names}}",
+  notReached: "Did not reach {{names}}",
   quote: "“{{text}}”",
   states: {
     queued: "Queued",
     inProgress: "In progress",
     completed: "Completed",
+    rejected: "Rejected",
     aborted: "Aborted",
   },
   own: {

@@ -6,4 +6,13 @@ export const attachments: Translation<typeof english> = {
   version: "версия {{number}}",
   notArrived: "Ещё нет на устройстве",
   kinds: { document: "Документ", record: "Запись справочника" },
+  picker: {
+    search: "Название или номер",
+    source: "Откуда вложить",
+    documents: "Документы",
+    noDocuments: "Документы не найдены",
+    noDocumentsHint:
+      "Здесь только документы с этого устройства. Другой сначала откройте через поиск.",
+    limit: "В задаче может быть не больше {{limit}} вложений.",
+  },
 };

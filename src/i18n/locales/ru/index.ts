@@ -18,3 +18,4 @@ export { formalized } from "./formalized";
 export { viewer } from "./viewer";
 export { directory } from "./directory";
 export { documents } from "./documents";
+export { tasks } from "./tasks";

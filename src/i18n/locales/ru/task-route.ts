@@ -5,11 +5,13 @@ export const taskRoute: Translation<typeof english> = {
   history: "История",
   parents: "В рамках задачи",
   then: "Далее: {{names}}",
+  notReached: "Не получили задание: {{names}}",
   quote: "«{{text}}»",
   states: {
     queued: "В очереди",
     inProgress: "В работе",
     completed: "Завершена",
+    rejected: "Отклонена",
     aborted: "Прекращена",
   },
   own: {
