@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from "@playwright/test";
+import { test as baseTest, expect, type Page } from "@playwright/test";
 
 import { i18n, type TFunction } from "@/i18n";
 
@@ -17,6 +17,24 @@ export type Fixtures = {
   setOffline: (isOffline: boolean) => Promise<void>;
 };
 
+export async function signInOnPage(
+  page: Page,
+  { serverUrl, login, password }: User & { serverUrl: string },
+  path = "/",
+): Promise<void> {
+  await page.goto("/");
+  await page.waitForFunction(() => "paraph" in globalThis);
+  const outcome = await page.evaluate(
+    async (credentials) => {
+      await paraph.client.signIn(credentials);
+      return paraph.client.requestSync("manual");
+    },
+    { serverUrl, login, password },
+  );
+  expect(outcome).toBe("synced");
+  await page.goto(path);
+}
+
 export const test = baseTest.extend<Fixtures>({
   baseURL: process.env.PREVIEW_URL,
   page: async ({ page }, provide) => {
@@ -33,19 +51,7 @@ export const test = baseTest.extend<Fixtures>({
   language: ({ locale }, provide) => provide(locale?.startsWith("ru") ? "ru" : "en"),
   t: ({ language }, provide) => provide(i18n.getFixedT(language)),
   signIn: ({ page, gateway }, provide) =>
-    provide(async ({ login, password }, path = "/") => {
-      await page.goto("/");
-      await page.waitForFunction(() => "paraph" in globalThis);
-      const outcome = await page.evaluate(
-        async (credentials) => {
-          await paraph.client.signIn(credentials);
-          return paraph.client.requestSync("manual");
-        },
-        { serverUrl: gateway.url, login, password },
-      );
-      expect(outcome).toBe("synced");
-      await page.goto(path);
-    }),
+    provide((user, path) => signInOnPage(page, { serverUrl: gateway.url, ...user }, path)),
   setOffline: ({ page }, provide) =>
     provide(async (isOffline) => {
       await page.waitForFunction(() => "paraph" in globalThis);

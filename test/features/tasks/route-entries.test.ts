@@ -42,10 +42,12 @@ it("shows the decisions, the current step and the steps after it", () => {
   ]);
 });
 
-it("shows no later steps after a rejection", () => {
+it("names the performers whom a rejected task did not reach", () => {
   const steps = [buildStep("Olga", { result: "rejected" })];
 
-  expect(listEntries({ steps })).toEqual([["Olga rejected", "2027-01-07"]]);
+  expect(listEntries({ steps })).toEqual([
+    ["Olga rejected", "2027-01-07\nDid not reach Anna, Sergey"],
+  ]);
 });
 
 it("names the recipient of a forward", () => {

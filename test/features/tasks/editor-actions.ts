@@ -1,0 +1,35 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+export async function pressRadio(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("radio", { name }));
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function toggleCheckbox(name: string) {
+  const options = { name: new RegExp(`^${name}`) };
+  fireEvent.press(await screen.findByRole("checkbox", options));
+  await screen.findByRole("checkbox", { ...options, checked: true });
+}
+
+export async function choosePerformers(...names: string[]) {
+  await pressButton(/Choose colleagues|Add colleagues/);
+  for (const name of names) await toggleCheckbox(name);
+  await pressButton(/^Done/);
+}
+
+export async function fillTask(subject: string, performerName: string) {
+  await typeText("Subject", subject);
+  await choosePerformers(performerName);
+}
+
+export async function submitEditor(buttonName = "Start") {
+  await pressButton(buttonName);
+  await waitFor(() => expect(screen.queryByLabelText("Subject")).toBeNull());
+}
