@@ -1,0 +1,6 @@
+import { defineScene } from "./support/define-scene";
+
+defineScene("storage", { isMain: true, path: "/settings/storage" }, async ({ page, t }) => {
+  await page.getByText(t("files.storage.wifiOnly")).waitFor();
+  await page.evaluate(() => paraph.client.files.prefetchFiles());
+});
