@@ -24,7 +24,8 @@ export function ImageContent({ version }: { version: LocalVersion }): ReactEleme
       <ZoomView>
         <Image
           source={{ uri: fileUri.value }}
-          alt={version.fileName}
+          accessible
+          accessibilityLabel={version.fileName}
           contentFit="contain"
           // Small print must stay sharp when zoomed, and no copy may outlive a sign-out.
           allowDownscaling={false}
