@@ -1,3 +1,4 @@
+import { buildDocxWithRemoteContent } from "./support/build-docx";
 import { buildPdf } from "./support/build-pdf";
 import { expect, test } from "./support/fixtures";
 import { openFile } from "./support/open-file";
@@ -85,4 +86,11 @@ test("rich text that is only opened makes no version", async ({ page, gateway, s
   await page.getByRole("button", { name: "Save" }).click();
 
   await expect(page.getByText("Nothing changed, so there is no new version")).toBeVisible();
+});
+
+test("a DOCX says when its preview leaves something out", async ({ page, gateway, signIn }) => {
+  const content = await buildDocxWithRemoteContent("about:blank");
+  await openFile({ gateway, signIn }, { fileName: "terms.docx", content });
+
+  await expect(page.getByText(/embedded objects are not shown/)).toBeVisible();
 });

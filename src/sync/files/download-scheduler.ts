@@ -1,5 +1,5 @@
 import { createDownloader, type DownloadOutcome } from "./downloader";
-import { evictFiles } from "./evict-files";
+import { evictFiles, removePartialFiles } from "./evict-files";
 import type { FileContext } from "./file-context";
 import { cacheLimitBytesValue } from "./file-settings";
 import { type DownloadFailure, filesSlice } from "./files-slice";
@@ -68,6 +68,11 @@ export function createDownloadScheduler(
       // The next file would meet the same broken connection or full disk.
       if (outcome === "interrupted" || outcome === "diskFull") break;
     }
+    const plannedHashes = new Set(files.map(({ hashSha256 }) => hashSha256));
+    await removePartialFiles(
+      context,
+      (hash) => plannedHashes.has(hash) || requestedFiles.has(hash),
+    );
     await applyCacheLimit();
   }
 

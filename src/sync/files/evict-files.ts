@@ -1,5 +1,5 @@
 import { getContentPath } from "./content-path";
-import type { FileContext } from "./file-context";
+import { type FileContext, PARTIAL_DIRECTORY } from "./file-context";
 import { selectCacheSizeBytes } from "./file-selectors";
 import { openedHashesValue, pinnedVersionsValue } from "./file-settings";
 import { filesSlice, selectFileSizes } from "./files-slice";
@@ -51,4 +51,14 @@ export function evictFiles(context: FileContext, limitBytes: number): Promise<vo
     for (const hash of removedHashes) await adapters.files.removeFile(getContentPath(hash));
     await unpinVersions(context, removedHashes);
   });
+}
+
+/** Frees the parts of downloads that were cancelled or that nothing will resume. */
+export async function removePartialFiles(
+  { adapters: { files } }: FileContext,
+  isNeeded: (hashSha256: string) => boolean,
+): Promise<void> {
+  for (const { name } of await files.listFiles(PARTIAL_DIRECTORY)) {
+    if (!isNeeded(name)) await files.removeFile(`${PARTIAL_DIRECTORY}/${name}`);
+  }
 }

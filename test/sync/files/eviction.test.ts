@@ -95,3 +95,12 @@ it("does not download a cleared file again", async () => {
 
   expect(getDownloadState(first)).toBe("notDownloaded");
 });
+
+it("removes the parts of a download that nothing will resume", async () => {
+  const { adapters, syncAndPrefetch } = await startFileCacheFixture([first]);
+  await adapters.files.appendBytes(`partial/${first.version.hashSha256}`, new Uint8Array(10));
+
+  await syncAndPrefetch();
+
+  expect(adapters.files.filesByPath.size).toBe(0);
+});

@@ -1,4 +1,5 @@
 import { renderAsync } from "docx-preview";
+import JSZip from "jszip";
 
 import { removeLinkTargets } from "./isolated-frame";
 import { addZoomListener, resizeAroundPoint } from "./zoom-gestures";
@@ -10,6 +11,27 @@ body { margin: 0; }
 #pages { width: max-content; transform-origin: 0 0; }
 #pages .docx-wrapper { background: none; padding: 0; }
 #pages .docx-wrapper > section.docx { box-shadow: none; margin-bottom: 16px; }`;
+
+/** Shape groups, charts, diagrams, embedded objects and inserted files, which docx-preview skips. */
+const OMITTED_ELEMENT_PATTERN = /<(v:group|wpg:wgp|c:chart|dgm:relIds|w:object|w:altChunk)[\s/>]/;
+
+export async function hasOmittedContent(bytes: Uint8Array): Promise<boolean> {
+  const archive = await JSZip.loadAsync(bytes);
+  const parts = archive.file(/^word\/[^/]+\.xml$/);
+  const xmlTexts = await Promise.all(parts.map((part) => part.async("string")));
+  return xmlTexts.some((xml) => OMITTED_ELEMENT_PATTERN.test(xml));
+}
+
+/** Otherwise one landscape page would make every portrait page narrower than the screen. */
+function shrinkWidePages(pages: HTMLElement): void {
+  const sections = [...pages.querySelectorAll<HTMLElement>("section.docx")];
+  const widths = sections.map((section) => section.offsetWidth);
+  const [firstWidth] = widths;
+  for (const [index, section] of sections.entries()) {
+    const width = widths[index];
+    if (firstWidth && width && width > firstWidth) section.style.zoom = String(firstWidth / width);
+  }
+}
 
 /** Draws the pages at their paper size and scales them to the width of the frame. */
 export async function renderDocx(
@@ -29,6 +51,7 @@ export async function renderDocx(
   });
   removeLinkTargets(pages);
   body.appendChild(bounds).appendChild(pages);
+  shrinkWidePages(pages);
 
   let currentZoom = 1;
   function applyScale(): void {

@@ -4,6 +4,8 @@ export const viewer = {
   editContent: "Edit content",
   olderVersion: "This is version {{number}}. A newer one exists.",
   showLatest: "Show latest",
+  omittedContent: "Some drawings or embedded objects are not shown here. Another app shows them.",
+  openOriginal: "Open",
   pageNumber: "{{pageNumber}} of {{pageCount}}",
   pageLabel: "Page {{pageNumber}} of {{pageCount}}",
   notFound: {

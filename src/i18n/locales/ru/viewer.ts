@@ -7,6 +7,9 @@ export const viewer: Translation<typeof english> = {
   editContent: "Изменить содержимое",
   olderVersion: "Это версия {{number}}. Есть более новая.",
   showLatest: "К последней",
+  omittedContent:
+    "Часть рисунков или вложенных объектов здесь не видна. Их покажет другое приложение.",
+  openOriginal: "Открыть",
   pageNumber: "{{pageNumber}} из {{pageCount}}",
   pageLabel: "Страница {{pageNumber}} из {{pageCount}}",
   notFound: {
