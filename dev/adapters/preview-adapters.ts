@@ -6,6 +6,7 @@ import { systemClock } from "@/platform/system-clock";
 
 import { version } from "../../package.json";
 import { previewAppearance } from "./appearance";
+import { previewCamera } from "./camera";
 import { browserDatePicker } from "./date-picker";
 import { browserExternalApps } from "./external-apps";
 import { browserFilePicker } from "./file-picker";
@@ -22,6 +23,7 @@ export function createPreviewAdapters(): Adapters {
     secureStorage: createPreviewSecureStorage(),
     files: createBrowserFileStorage(),
     filePicker: browserFilePicker,
+    camera: previewCamera,
     datePicker: browserDatePicker,
     externalApps: browserExternalApps,
     random: {

@@ -1,4 +1,5 @@
 import type { SystemAppearance } from "./appearance";
+import type { Camera } from "./camera";
 import type { CertStoreFactory } from "./cert-store";
 import type { DatePicker } from "./date-picker";
 import type { ExternalApps } from "./external-apps";
@@ -49,6 +50,7 @@ export type Adapters = {
   secureStorage: SecureStorage;
   files: FileStorage;
   filePicker: FilePicker;
+  camera: Camera;
   datePicker: DatePicker;
   externalApps: ExternalApps;
   random: RandomSource;

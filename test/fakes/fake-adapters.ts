@@ -6,6 +6,7 @@ import type { PushChannelFactory } from "@/platform/push-channel";
 
 import { FakePushChannel } from "../../dev/adapters/fake-push-channel";
 import { MemoryNotifier } from "../../dev/adapters/memory-notifier";
+import { createFakeCamera } from "./fake-camera";
 import { FakeCertStore } from "./fake-cert-store";
 import { FakeNetwork } from "./fake-network";
 import { FakeFileStorage } from "./file-storage";
@@ -21,6 +22,7 @@ function createDefaultAdapters() {
     secureStorage: new MemorySecureStorage(),
     files: new FakeFileStorage(),
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
+    camera: createFakeCamera(),
     datePicker: { presentation: "dialog", pickDate: jest.fn().mockResolvedValue(null) },
     externalApps: {
       openFile: jest.fn().mockResolvedValue(undefined),

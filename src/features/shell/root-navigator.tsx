@@ -29,6 +29,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="settings/notifications" />
           <Stack.Screen name="settings/certificates" />
           <Stack.Screen name="document/[id]/index" />
+          <Stack.Screen name="document/[id]/fields" />
+          <Stack.Screen name="document/new" />
           <Stack.Screen name="document/[id]/view" />
           <Stack.Screen name="document/[id]/edit" />
           <Stack.Screen name="settings/storage" />

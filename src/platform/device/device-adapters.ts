@@ -8,6 +8,7 @@ import { systemClock } from "../system-clock";
 import { deviceAppearance } from "./appearance";
 import { deviceBackgroundSync } from "./background-sync";
 import { readBuildSettings } from "./build-settings";
+import { deviceCamera } from "./camera";
 import { startCrashReporter } from "./crash-reporter";
 import { deviceDatePicker } from "./date-picker";
 import { deviceExternalApps } from "./external-apps";
@@ -28,6 +29,7 @@ export function createDeviceAdapters(): Adapters {
     secureStorage: deviceSecureStorage,
     files: createDeviceFileStorage(),
     filePicker: deviceFilePicker,
+    camera: deviceCamera,
     datePicker: deviceDatePicker,
     externalApps: deviceExternalApps,
     random: deviceRandomSource,

@@ -19,3 +19,4 @@ export { viewer } from "./viewer";
 export { directory } from "./directory";
 export { documents } from "./documents";
 export { tasks } from "./tasks";
+export { search } from "./search";

@@ -1,0 +1,1 @@
+export { NewDocumentScreen as default } from "@/features/documents/new/new-document-screen";
