@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { z } from "zod";
 
+import { hasErrorCode } from "@/api/gateway-error";
 import { revokeCertificate } from "@/api/generated/sdk.gen";
 import { useTranslation } from "@/i18n";
 import { useAppSelector, useSyncClient } from "@/state/app-state-provider";
 import { selectUnsyncedItems } from "@/sync/outbox/outbox-selectors";
 import type { RootState } from "@/sync/store";
+import type { SyncClient } from "@/sync/sync-client";
 import { ConfirmDialog } from "@/ui/confirm-dialog";
 import { ErrorText } from "@/ui/field";
 
@@ -29,6 +31,17 @@ function selectHasUnsentSignature(state: RootState, thumbprint: string): boolean
   );
 }
 
+/** A gateway that was restored from an older backup does not know the certificate. */
+async function revokeOnGateway(client: SyncClient, thumbprint: string): Promise<void> {
+  try {
+    await client.callGateway(z.unknown(), (options) =>
+      revokeCertificate({ ...options, path: { thumbprint } }),
+    );
+  } catch (error) {
+    if (!hasErrorCode(error, "not_found")) throw error;
+  }
+}
+
 export function RemoveCertificateDialog({
   thumbprint,
   onRemoved,
@@ -41,9 +54,7 @@ export function RemoveCertificateDialog({
   const removal = useKeyOperation(async () => {
     // The gateway refuses every signature that arrives after the revocation.
     if (hasUnsentSignature) throw new SigningError("unsentSignatures");
-    await client.callGateway(z.unknown(), (options) =>
-      revokeCertificate({ ...options, path: { thumbprint } }),
-    );
+    await revokeOnGateway(client, thumbprint);
     await certStore.removeKey(thumbprint);
     onRemoved();
   });

@@ -70,3 +70,12 @@ it("keeps the certificate when the gateway cannot revoke it", async () => {
   expect(await screen.findByRole("alert")).toBeOnTheScreen();
   expect(screen.getByText("Device Test CA")).toBeOnTheScreen();
 });
+
+it("removes a certificate that the gateway does not know", async () => {
+  await renderApp({ path, hasProviderLicence: true });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Remove certificate" }));
+  fireEvent.press(screen.getByRole("button", { name: "Remove" }));
+
+  expect(await screen.findByText("No certificates")).toBeOnTheScreen();
+});

@@ -20,7 +20,7 @@ export const signing = {
   pin: "Certificate PIN",
   pinFormat: "Enter a PIN of {{min}} to {{max}} digits",
   licenceNote:
-    "Signing with a certificate on this device needs a device licence. Ask your administrator for one.",
+    "Signing with a certificate on this device needs a device licence. Ask your administrator.",
   noCertificateOrLicence:
     "You have no certificate that can sign. Ask your administrator for a server certificate or a device licence.",
   noDeviceCertificate: "With a certificate on this device you can sign without a connection.",
