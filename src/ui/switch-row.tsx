@@ -4,9 +4,11 @@ import { Switch, View } from "react-native";
 import { useColors } from "@/theme/theme";
 
 import { useRowPadding } from "./card";
+import { Icon, type IconSource } from "./icon";
 import { ListRow } from "./list-row";
 
 type SwitchRowProps = {
+  icon?: IconSource;
   title: string;
   subtitle?: string;
   isOn: boolean;
@@ -15,6 +17,7 @@ type SwitchRowProps = {
 };
 
 export function SwitchRow({
+  icon,
   title,
   subtitle,
   isOn,
@@ -25,6 +28,7 @@ export function SwitchRow({
   const paddingHorizontal = useRowPadding();
   return (
     <ListRow
+      leading={icon && <Icon icon={icon} size={22} />}
       title={title}
       subtitle={subtitle}
       action={

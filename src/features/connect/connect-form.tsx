@@ -54,18 +54,18 @@ export function ConnectForm(): ReactElement {
     failure?.code === "gateway_unreachable" || failure?.code === "unsupported_version";
   const isPasswordFailure = failure?.code === "wrong_credentials";
   const isOtherFailure =
-    !isAddressFailure && !isPasswordFailure && failure?.code !== "device_wiped";
+    failure !== null && !isAddressFailure && !isPasswordFailure && failure.code !== "device_wiped";
 
   return (
     <ConnectLayout
       title={t("connect.title")}
       message={t("connect.subtitle")}
+      hasErrorAtEnd={isPasswordFailure || isOtherFailure}
       buttons={<Button label={t("connect.signIn")} isLoading={isSubmitting} onPress={submitForm} />}
     >
       {notice === "deviceWiped" && (
         <Banner icon={InformationCircleIcon} tone="warning" message={t("connect.wiped")} />
       )}
-      {failure && isOtherFailure && <FailureMessage failure={failure} />}
       <form.AppField name="address">
         {(field) => (
           <field.TextField
@@ -109,6 +109,7 @@ export function ConnectForm(): ReactElement {
           />
         )}
       </form.AppField>
+      {isOtherFailure && <FailureMessage failure={failure} />}
     </ConnectLayout>
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { spacing } from "@/theme/tokens";
 import { ActionBar } from "@/ui/action-bar";
@@ -16,6 +17,8 @@ type ConnectLayoutProps = {
   message: string;
   children: ReactNode;
   buttons: ReactNode;
+  /** Scrolls to the end, where a small screen would otherwise hide the error. */
+  hasErrorAtEnd?: boolean;
 };
 
 /** The frame of each step before Inbox. A tablet keeps the buttons right under the content. */
@@ -24,11 +27,19 @@ export function ConnectLayout({
   message,
   children,
   buttons,
+  hasErrorAtEnd = false,
 }: ConnectLayoutProps): ReactElement {
   const isWide = useIsWide();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <Screen>
-      <FormBody contentContainerStyle={[styles.body, isWide && styles.wideBody]}>
+      <FormBody
+        ref={scrollRef}
+        onContentSizeChange={() => {
+          if (hasErrorAtEnd) scrollRef.current?.scrollToEnd();
+        }}
+        contentContainerStyle={[styles.body, isWide && styles.wideBody]}
+      >
         <View style={styles.topRow}>
           <Logo />
           <LanguageToggle />

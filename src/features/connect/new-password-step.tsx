@@ -27,6 +27,7 @@ export function NewPasswordStep({ flow, credentials }: NewPasswordStepProps): Re
     <ConnectLayout
       title={t("connect.newPassword.title")}
       message={t("connect.newPassword.message")}
+      hasErrorAtEnd={flow.failure !== null}
       buttons={
         <>
           <Button
@@ -44,8 +45,8 @@ export function NewPasswordStep({ flow, credentials }: NewPasswordStepProps): Re
         </>
       }
     >
-      {flow.failure && <FailureMessage failure={flow.failure} />}
       <NewPasswordFields form={form} fields={NEW_PASSWORD_FIELDS} />
+      {flow.failure && <FailureMessage failure={flow.failure} />}
     </ConnectLayout>
   );
 }
