@@ -14,7 +14,8 @@ export const deviceStorage: KeyValueStorage = {
   async readValues(keys) {
     if (keys.length === 0) return [];
     const entries = await AsyncStorage.multiGet(keys);
-    return entries.map(([, json]) => json?.trimEnd() ?? null);
+    // The padding stays: JSON ignores it, and a long value may end in spaces of its own.
+    return entries.map(([, json]) => json);
   },
   async writeEntries(entries) {
     if (entries.length === 0) return;

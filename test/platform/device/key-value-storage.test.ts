@@ -17,11 +17,17 @@ it("returns values in the order of the keys, with null for an absent key", async
     ["second", "2"],
   ]);
 
-  expect(await deviceStorage.readValues(["second", "absent", "first"])).toEqual([
-    "2",
-    null,
-    '"a "',
-  ]);
+  const values = await deviceStorage.readValues(["second", "absent", "first"]);
+
+  expect(values.map((json) => json && JSON.parse(json))).toEqual([2, null, "a "]);
+});
+
+it("keeps the trailing spaces of a long value, which may be a part of a JSON text", async () => {
+  const chunk = `"${"word ".repeat(300)}`;
+
+  await deviceStorage.writeEntries([["chunk", chunk]]);
+
+  expect(await deviceStorage.readValues(["chunk"])).toEqual([chunk]);
 });
 
 it("pads a short value beyond the size that iOS keeps in its manifest", async () => {
