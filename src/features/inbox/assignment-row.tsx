@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { shallowEqual } from "react-redux";
 
@@ -38,6 +38,7 @@ function Row(props: AssignmentRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const [isDragging, setIsDragging] = useState(false);
   const decideAssignment = useQuickDecision();
   const syncState = useAppSelector((state) => selectSyncState(state, "assignment", id));
   const syncLabel = useSyncStateLabel(syncState);
@@ -58,8 +59,10 @@ function Row(props: AssignmentRowProps): ReactElement {
       rowId={id}
       label={isSwipeable ? actionLabel : null}
       onSwipe={() => decideAssignment(assignment)}
+      onDragChange={setIsDragging}
     >
       <Pressable
+        disabled={isDragging}
         role={isCheckbox ? "checkbox" : "button"}
         aria-checked={isCheckbox ? isChecked : undefined}
         aria-label={[...labelParts, syncLabel, draftText].filter(Boolean).join(", ")}

@@ -15,11 +15,19 @@ type SwipeActionProps = {
   /** Null disables the gesture. */
   label: string | null;
   onSwipe: () => Promise<void>;
+  /** True from the start of a drag until the row is back, so that its release is not a press. */
+  onDragChange: (isDragging: boolean) => void;
   children: ReactNode;
 };
 
 /** Runs `onSwipe` when the row is released after a swipe across the whole action. */
-export function SwipeAction({ rowId, label, onSwipe, children }: SwipeActionProps): ReactElement {
+export function SwipeAction({
+  rowId,
+  label,
+  onSwipe,
+  onDragChange,
+  children,
+}: SwipeActionProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   const draggedRowId = useRef<string | null>(null);
@@ -29,7 +37,8 @@ export function SwipeAction({ rowId, label, onSwipe, children }: SwipeActionProp
     if (draggedRowId.current === null) return;
     draggedRowId.current = null;
     swipeable.current?.reset();
-  }, [rowId]);
+    onDragChange(false);
+  }, [rowId, onDragChange]);
 
   async function finishSwipe(): Promise<void> {
     if (draggedRowId.current === rowId) await onSwipe();
@@ -43,10 +52,13 @@ export function SwipeAction({ rowId, label, onSwipe, children }: SwipeActionProp
       leftThreshold={ACTION_WIDTH}
       overshootLeft={false}
       dragOffsetFromLeftEdge={spacing.xl}
+      dragOffsetFromRightEdge={spacing.xl}
       childrenContainerStyle={styles.row}
       onSwipeableOpenStartDrag={() => {
         draggedRowId.current = rowId;
+        onDragChange(true);
       }}
+      onSwipeableClose={() => onDragChange(false)}
       onSwipeableWillOpen={finishSwipe}
       renderLeftActions={() => (
         <View aria-hidden style={styles.action}>
