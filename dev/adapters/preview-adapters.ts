@@ -6,6 +6,7 @@ import { systemClock } from "@/platform/system-clock";
 
 import { version } from "../../package.json";
 import { previewAppearance } from "./appearance";
+import { previewBiometrics } from "./biometrics";
 import { previewCamera } from "./camera";
 import { browserDatePicker } from "./date-picker";
 import { browserExternalApps } from "./external-apps";
@@ -41,6 +42,8 @@ export function createPreviewAdapters(): Adapters {
     crashReporter: { reportError: (error) => console.error(error) },
     haptics: { playFeedback: () => undefined },
     appearance: previewAppearance,
+    biometrics: previewBiometrics,
+    screenPrivacy: { setContentHidden: () => Promise.resolve() },
     notifier: createPreviewNotifier(),
     backgroundSync: { register: () => Promise.resolve(), unregister: () => Promise.resolve() },
     createPushChannel: createPreviewPushChannel,

@@ -1,4 +1,5 @@
 import type { SystemAppearance } from "./appearance";
+import type { Biometrics } from "./biometrics";
 import type { Camera } from "./camera";
 import type { CertStoreFactory } from "./cert-store";
 import type { DatePicker } from "./date-picker";
@@ -8,6 +9,7 @@ import type { FileStorage } from "./file-storage";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { BackgroundSync, Notifier } from "./notifier";
 import type { PushChannelFactory } from "./push-channel";
+import type { ScreenPrivacy } from "./screen-privacy";
 import type { SecureStorage } from "./secure-storage";
 
 export interface RandomSource {
@@ -60,6 +62,8 @@ export type Adapters = {
   crashReporter: CrashReporter;
   haptics: Haptics;
   appearance: SystemAppearance;
+  biometrics: Biometrics;
+  screenPrivacy: ScreenPrivacy;
   notifier: Notifier;
   backgroundSync: BackgroundSync;
   createPushChannel: PushChannelFactory;

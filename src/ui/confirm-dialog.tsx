@@ -7,6 +7,7 @@ import { floatingShadow, radii, spacing } from "@/theme/tokens";
 
 import { Button } from "./button";
 import { Text } from "./text";
+import { useIsPresented } from "./use-is-presented";
 
 type ConfirmDialogProps = {
   isOpen: boolean;
@@ -35,10 +36,11 @@ export function ConfirmDialog({
   isLoading = false,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const isPresented = useIsPresented(isOpen);
   const styles = useStyles();
   return (
     <Modal
-      visible={isOpen}
+      visible={isPresented}
       aria-label={title}
       transparent
       statusBarTranslucent

@@ -5,6 +5,7 @@ import { ScreenHeader } from "./headers";
 import { Screen } from "./screen";
 import { SideInsets } from "./side-insets";
 import { useIsMotionReduced } from "./use-is-motion-reduced";
+import { useIsPresented } from "./use-is-presented";
 
 type FullScreenModalProps = {
   isOpen: boolean;
@@ -22,10 +23,11 @@ export function FullScreenModal({
   actions,
   children,
 }: FullScreenModalProps): ReactElement {
+  const isPresented = useIsPresented(isOpen);
   const isMotionReduced = useIsMotionReduced();
   return (
     <Modal
-      visible={isOpen}
+      visible={isPresented}
       aria-label={title}
       statusBarTranslucent
       navigationBarTranslucent

@@ -7,6 +7,7 @@ import { useColors } from "@/theme/theme";
 import { sizes, spacing } from "@/theme/tokens";
 
 import { Text } from "./text";
+import { useIsPresented } from "./use-is-presented";
 
 const MAX_HEIGHT_FRACTION = 0.8;
 
@@ -32,12 +33,13 @@ export function Sheet({
   footer,
   isFullWidth = false,
 }: SheetProps): ReactElement {
+  const isPresented = useIsPresented(isOpen);
   const colors = useColors();
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <BottomSheet
-      isPresented={isOpen}
+      isPresented={isPresented}
       onDismiss={onClose}
       contentPadding={0}
       containerColor={colors.background}

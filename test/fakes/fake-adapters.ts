@@ -39,6 +39,11 @@ function createDefaultAdapters() {
     crashReporter: { reportError: jest.fn() },
     haptics: { playFeedback: jest.fn() },
     appearance: { setTheme: jest.fn() },
+    biometrics: {
+      hasPasscode: jest.fn().mockResolvedValue(true),
+      authenticate: jest.fn().mockResolvedValue("authenticated"),
+    },
+    screenPrivacy: { setContentHidden: jest.fn().mockResolvedValue(undefined) },
     notifier: new MemoryNotifier(),
     backgroundSync: {
       register: jest.fn().mockResolvedValue(undefined),

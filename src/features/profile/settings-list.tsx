@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { StorageRow } from "@/features/files/storage-row";
 import { OpenNextRow } from "@/features/inbox/open-next-row";
 import { NotificationsRow } from "@/features/notifications/notifications-row";
+import { AppLockRow } from "@/features/security/app-lock-row";
 import { CertificatesRow } from "@/features/signing/certificates-row";
 import { useTranslation } from "@/i18n";
 import { SettingsRow } from "@/ui/settings-row";
@@ -18,6 +19,7 @@ export function SettingsList(): ReactElement {
     <>
       <NotificationsRow />
       <CertificatesRow />
+      <AppLockRow />
       <LanguageRow />
       <ThemeRow />
       <StorageRow />

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { AppLockGate } from "@/features/security/app-lock-gate";
 import { useAppSelector } from "@/state/app-state-provider";
 import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
 import { fontFamilies } from "@/theme/tokens";
@@ -43,7 +44,13 @@ export function RootLayout(): ReactElement | null {
           <QueryProvider>
             <SnackbarHost>
               <SideInsets>
-                {loadPhase === "failed" ? <StorageFailureScreen /> : <RootNavigator />}
+                {loadPhase === "failed" ? (
+                  <StorageFailureScreen />
+                ) : (
+                  <AppLockGate>
+                    <RootNavigator />
+                  </AppLockGate>
+                )}
               </SideInsets>
             </SnackbarHost>
           </QueryProvider>

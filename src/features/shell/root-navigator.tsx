@@ -35,6 +35,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="document/[id]/edit" />
           <Stack.Screen name="settings/storage" />
           <Stack.Screen name="assignment/[id]" />
+          <Stack.Screen name="settings/app-lock" />
           <Stack.Screen name="settings/password" />
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="+not-found" />

@@ -7,6 +7,7 @@ import { SoftwareCertStore } from "../software-cert-store/software-cert-store";
 import { systemClock } from "../system-clock";
 import { deviceAppearance } from "./appearance";
 import { deviceBackgroundSync } from "./background-sync";
+import { deviceBiometrics } from "./biometrics";
 import { readBuildSettings } from "./build-settings";
 import { deviceCamera } from "./camera";
 import { startCrashReporter } from "./crash-reporter";
@@ -19,6 +20,7 @@ import { deviceStorage } from "./key-value-storage";
 import { deviceNetworkMonitor } from "./network-monitor";
 import { createDeviceNotifier } from "./notifier";
 import { deviceRandomSource } from "./random-source";
+import { deviceScreenPrivacy } from "./screen-privacy";
 import { deviceSecureStorage } from "./secure-storage";
 
 export function createDeviceAdapters(): Adapters {
@@ -44,6 +46,8 @@ export function createDeviceAdapters(): Adapters {
     crashReporter,
     haptics: createDeviceHaptics(crashReporter),
     appearance: deviceAppearance,
+    biometrics: deviceBiometrics,
+    screenPrivacy: deviceScreenPrivacy,
     notifier: createDeviceNotifier(),
     backgroundSync: deviceBackgroundSync,
     createPushChannel: (readConnection) => new GatewayPushChannel(systemClock, readConnection),

@@ -20,3 +20,4 @@ export { directory } from "./directory";
 export { documents } from "./documents";
 export { tasks } from "./tasks";
 export { search } from "./search";
+export { security } from "./security";
