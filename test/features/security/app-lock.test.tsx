@@ -153,7 +153,7 @@ it("cannot be turned off when the administrator requires it", async () => {
   await renderWithRequiredLock("/settings/app-lock");
 
   expect(await screen.findByText("Your administrator requires this")).toBeOnTheScreen();
-  expect(screen.getByRole("switch", { checked: true })).toBeDisabled();
+  expect(screen.getByRole("switch", { checked: true })).toHaveProp("disabled", true);
 });
 
 it("asks for a device passcode until one is set, when the lock is required", async () => {
