@@ -1,3 +1,4 @@
+import { createEmployee } from "../test/support/test-gateway";
 import { createAssignment, dragRow, getInboxRow } from "./support/assignments";
 import { expect, test } from "./support/fixtures";
 
@@ -59,4 +60,36 @@ test("approves with a swipe and takes it back with Undo", async ({ page, gateway
   await expect(page.getByText("No assignments")).toBeVisible();
   await page.getByRole("button", { name: "Undo" }).click();
   await expect(getInboxRow(page, SUBJECT)).toHaveAccessibleName(/Unread$/);
+});
+
+test("lists Done after the last active assignment was decided on its screen", async ({
+  page,
+  gateway,
+  signIn,
+}) => {
+  const { user } = await createAssignment(gateway, { subject: SUBJECT });
+  await signIn(user);
+  await getInboxRow(page, SUBJECT).click();
+  await page.getByRole("button", { name: "Complete", exact: true }).click();
+  await expect(page.getByText("No assignments")).toBeVisible();
+
+  await page.getByRole("radio", { name: "Done" }).click();
+
+  await expect(getInboxRow(page, SUBJECT)).toBeVisible();
+});
+
+test("lists an assignment that arrived while the empty Inbox was hidden", async ({
+  page,
+  gateway,
+  signIn,
+}) => {
+  const user = await createEmployee(gateway);
+  await signIn(user);
+  await page.getByRole("button", { name: /^Notices/ }).click();
+  await createAssignment(gateway, { subject: SUBJECT, performerIds: [user.id] });
+  await page.evaluate(() => paraph.client.requestSync("manual"));
+
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(getInboxRow(page, SUBJECT)).toBeVisible();
 });

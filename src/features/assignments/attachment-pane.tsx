@@ -28,6 +28,8 @@ const useStyles = createThemedStyles((colors) => ({
     marginRight: spacing.lg,
     marginBottom: spacing.lg,
     borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     overflow: "hidden",
   },

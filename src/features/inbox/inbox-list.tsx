@@ -54,6 +54,8 @@ export function InboxList({
 
   return (
     <FlashList
+      // A list that empties while hidden keeps the zero heights it measured, and draws no later row.
+      key={items.length === 0 ? "empty" : "rows"}
       ref={list}
       {...pullToRefresh}
       data={items}
