@@ -8,7 +8,14 @@ export default defineConfig([
     plugins: [
       "@hey-api/typescript",
       { name: "@hey-api/client-axios", throwOnError: true },
-      { name: "zod", dates: { offset: true } },
+      {
+        name: "zod",
+        // The app checks shapes. Matching each id and date of a page against its pattern would
+        // take longer than parsing and storing the page, and the gateway enforces the patterns.
+        "~resolvers": {
+          string: (context) => context.nodes.const(context) ?? context.nodes.base(context),
+        },
+      },
       "@hey-api/sdk",
     ],
   },

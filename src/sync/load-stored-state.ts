@@ -1,7 +1,6 @@
 import type { EngineContext } from "./engine/pull-changes";
 import { syncStatusSlice } from "./engine/sync-status-slice";
 import { loadOutbox } from "./outbox/outbox-storage";
-import { SYNC_ENTITIES } from "./replica/replica-tables";
 import { selectAccount } from "./session/account-slice";
 import { deleteUserData, loadAccount } from "./session/account-storage";
 import { loadStoredValues } from "./stored-values/stored-values";
@@ -19,10 +18,9 @@ export async function loadStoredState(context: EngineContext): Promise<boolean> 
       // Sign-in repeats the deletion, so a failure here need not block the Connect screen.
       await deleteUserData(context).catch(reportError);
     } else {
-      await Promise.all([loadOutbox(context, storageKeys), replica.loadManifest()]);
-      await replica.loadTables(["assignments"]);
+      await Promise.all([loadOutbox(context, storageKeys), replica.loadInbox()]);
       store.dispatch(updateSyncStatus({ loadPhase: "inboxReady" }));
-      await replica.loadTables(SYNC_ENTITIES.filter((entity) => entity !== "assignments"));
+      await replica.loadAllTables();
     }
     store.dispatch(updateSyncStatus({ loadPhase: "loaded" }));
     return true;

@@ -1,8 +1,8 @@
-import type { Adapters } from "@/platform/adapters";
+import type { SyncAdapters } from "./sync-context";
 
 /** Reads and parses `keys`. An unparsable value is reported, skipped and left in storage. */
 export async function readJsonEntries(
-  { storage, crashReporter }: Adapters,
+  { storage, crashReporter }: SyncAdapters,
   keys: readonly string[],
 ): Promise<[string, unknown][]> {
   if (keys.length === 0) return [];

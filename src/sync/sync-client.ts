@@ -2,7 +2,6 @@ import type { ZodType } from "zod";
 
 import { GatewayError } from "@/api/gateway-error";
 import { type GatewayRequest, sendRequest } from "@/api/gateway-request";
-import type { Adapters } from "@/platform/adapters";
 
 import type { RunOutcome } from "./engine/run-sync";
 import { createSyncScheduler, type SyncTrigger } from "./engine/sync-scheduler";
@@ -22,6 +21,7 @@ import {
 import { createSessionControl } from "./session/session";
 import { createSyncStore, type SyncStore } from "./store";
 import { createStoredValues, type StoredValues } from "./stored-values/stored-values";
+import type { SyncAdapters } from "./sync-context";
 
 /** The app's data layer. The screens and the background task share one instance. */
 export type SyncClient = {
@@ -47,7 +47,7 @@ export type SyncClient = {
   onSignOut: ListenerSet["addListener"];
 };
 
-export function createSyncClient(adapters: Adapters): SyncClient {
+export function createSyncClient(adapters: SyncAdapters): SyncClient {
   const store = createSyncStore();
   const baseContext = { adapters, store, writeQueue: createSerialQueue() };
   const storedValues = createStoredValues(baseContext);

@@ -16,6 +16,7 @@ const LEAD_TIMES_MS = { hour: millisecondsInHour, day: millisecondsInDay };
 /** Makes the scheduled reminders and the app icon's badge match the open assignments. */
 export async function updateRemindersAndBadge({ client, adapters }: AlertContext): Promise<void> {
   const { notifier, clock } = adapters;
+  await client.load();
   if ((await notifier.getPermission()) !== "granted") return;
   const scheduledIds = await notifier.listScheduledIds();
   const openAssignments = [...selectAssignments(client.store.getState()).values()].filter(

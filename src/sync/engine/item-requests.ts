@@ -7,10 +7,11 @@ import {
 import { sendOutboxItem, signWithServerCertificate } from "@/api/generated/sdk.gen";
 import type { NewVersion, OutboxRequest, Receipt, SignRequest } from "@/api/generated/types.gen";
 import { zReceipt, zStoredFile } from "@/api/generated/zod.gen";
-import type { Adapters } from "@/platform/adapters";
+import { parseJsonOrText } from "@/api/parse-json";
 
 import { getContentPath } from "../files/content-path";
 import type { OutboxItem } from "../outbox/outbox-item";
+import type { SyncAdapters } from "../sync-context";
 
 export type RunConnection = GatewayConnection & { signal: AbortSignal };
 
@@ -26,7 +27,7 @@ export async function postItem(connection: RunConnection, item: OutboxItem): Pro
 }
 
 export async function uploadItemFile(
-  { files }: Adapters,
+  { files }: SyncAdapters,
   connection: RunConnection,
   file: NewVersion & { versionId: string },
 ): Promise<void> {
@@ -66,12 +67,4 @@ function buildRequestBody(item: OutboxItem): OutboxRequest | SignRequest {
     ...body
   } = item;
   return body;
-}
-
-function parseJsonOrText(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return text;
-  }
 }

@@ -1,8 +1,5 @@
-import { sendRequest } from "@/api/gateway-request";
-import { assertSupportedBackend } from "@/api/gateway-version";
-import { getChanges } from "@/api/generated/sdk.gen";
 import type { DeviceStatus, SyncPage } from "@/api/generated/types.gen";
-import { zSyncPage } from "@/api/generated/zod.gen";
+import { fetchSyncPage } from "@/api/sync-page";
 
 import { selectOutboxItems } from "../outbox/outbox-slice";
 import { deleteItems, writeItems } from "../outbox/outbox-storage";
@@ -15,8 +12,6 @@ import type { StoredValues } from "../stored-values/stored-values";
 import type { SyncContext } from "../sync-context";
 import type { RunConnection } from "./item-requests";
 import { syncStatusSlice } from "./sync-status-slice";
-
-const PAGE_TIMEOUT_MS = 120_000;
 
 export type EngineContext = SyncContext & { replica: Replica; storedValues: StoredValues };
 
@@ -38,13 +33,14 @@ export async function pullChanges(
   let receivedCount = 0;
   let page: SyncPage;
   do {
-    page = await fetchPage(connection, snapshot.cursor);
+    const receivedPage = await fetchSyncPage(connection, snapshot.cursor);
+    page = receivedPage.page;
     if (page.reset === "restored") await handleRestoredGateway(context);
     if (page.reset !== null) {
       isReplacement = true;
       snapshot = EMPTY_SNAPSHOT;
     }
-    snapshot = await appendPage(adapters, snapshot, page);
+    snapshot = await appendPage(adapters, snapshot, receivedPage);
     if (!isReplacement || !page.hasMore) await replica.commitSnapshot(snapshot);
     receivedCount += Object.values(page.changes).reduce((count, rows) => count + rows.length, 0);
     const downloadProgress = page.hasMore
@@ -61,14 +57,6 @@ export async function pullChanges(
       .map(({ id }) => id),
   );
   await recordCompletedPull(context, page.deviceStatus);
-}
-
-async function fetchPage(connection: RunConnection, cursor: string | null): Promise<SyncPage> {
-  const page = await sendRequest(connection, zSyncPage, (options) =>
-    getChanges({ ...options, query: { since: cursor ?? undefined }, timeout: PAGE_TIMEOUT_MS }),
-  );
-  assertSupportedBackend(page.deviceStatus.backendVersion);
-  return page;
 }
 
 /** The restore may have undone confirmed items; sending one that it kept only repeats the receipt. */

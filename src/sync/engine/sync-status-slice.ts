@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { clearUserData } from "../session/account-slice";
 
 export type SyncStatus = {
-  /** At `inboxReady` the account, settings, outbox and assignments are loaded. */
+  /** At `inboxReady` the account, settings, outbox and most urgent assignments are loaded. */
   loadPhase: "loading" | "inboxReady" | "loaded" | "failed";
   isSyncing: boolean;
   connection: "unknown" | "online" | "offline";

@@ -1,81 +1,91 @@
 import { z } from "zod";
 
-import type { SyncEntity, SyncPage } from "@/api/generated/types.gen";
-import type { Adapters } from "@/platform/adapters";
+import type { ReceivedPage } from "@/api/sync-page";
 
+import type { SyncAdapters } from "../sync-context";
 import {
-  applyTableChange,
+  applyChangeSets,
+  buildChangeSet,
   EMPTY_TABLES,
   type ReplicaTables,
-  type Row,
   SYNC_ENTITIES,
   type Table,
-  type TableChange,
 } from "./replica-tables";
 import { type Segment, segmentSchema, writeSegment } from "./segment-storage";
 
 const ROWS_PER_COMPACTED_SEGMENT = 2000;
 const MAX_EXTRA_SEGMENT_COUNT = 64;
+const INBOX_SEGMENT_ROW_COUNT = 50;
+/** Sorts after every ISO date. */
+const NO_DEADLINE = "~";
 
-/** The one key that commits a pull: the cursor, and each table's segments in replay order. */
+/** The one key that commits a pull. */
 export const manifestSchema = z.object({
   cursor: z.string().nullable(),
-  segments: z.partialRecord(z.enum(SYNC_ENTITIES), z.array(segmentSchema)),
+  /** Replayed in this order, they give the tables. */
+  segments: z.array(segmentSchema),
+  /** A copy of the most urgent open assignments, which Inbox draws while the rest loads. */
+  inboxSegment: segmentSchema.nullable(),
 });
 
-export type Manifest = z.infer<typeof manifestSchema>;
-export type ReplicaSnapshot = Manifest & { tables: ReplicaTables };
+export type ReplicaSnapshot = z.infer<typeof manifestSchema> & { tables: ReplicaTables };
 
-export const EMPTY_SNAPSHOT: ReplicaSnapshot = { cursor: null, segments: {}, tables: EMPTY_TABLES };
+export const EMPTY_SNAPSHOT: ReplicaSnapshot = {
+  cursor: null,
+  segments: [],
+  inboxSegment: null,
+  tables: EMPTY_TABLES,
+};
 
 /** Stores the page as new segments. They are unreachable until the result is committed. */
 export async function appendPage(
-  adapters: Adapters,
+  adapters: SyncAdapters,
   snapshot: ReplicaSnapshot,
-  page: SyncPage,
+  { page, json }: ReceivedPage,
 ): Promise<ReplicaSnapshot> {
-  let result: ReplicaSnapshot = { ...snapshot, cursor: page.cursor };
-  for (const entity of SYNC_ENTITIES) {
-    const rows = page.changes[entity];
-    const deletedIds = page.deletions
-      .filter((deletion) => deletion.entity === entity)
-      .map(({ id }) => id);
-    if (rows.length + deletedIds.length > 0)
-      result = await appendChange(adapters, result, entity, { rows, deletedIds });
-  }
-  return result;
-}
+  const tables = applyChangeSets(snapshot.tables, [page]);
+  if (tables === snapshot.tables) return { ...snapshot, cursor: page.cursor };
 
-async function appendChange<Entity extends SyncEntity>(
-  adapters: Adapters,
-  snapshot: ReplicaSnapshot,
-  entity: Entity,
-  change: TableChange<Entity>,
-): Promise<ReplicaSnapshot> {
-  const table = new Map<string, Row<Entity>>(snapshot.tables[entity]);
-  applyTableChange(table, change);
-  const storedSegments = snapshot.segments[entity] ?? [];
-  const extraSegmentCount = storedSegments.length - table.size / ROWS_PER_COMPACTED_SEGMENT;
+  const rowCount = SYNC_ENTITIES.reduce((count, entity) => count + tables[entity].size, 0);
+  const extraSegmentCount = snapshot.segments.length - rowCount / ROWS_PER_COMPACTED_SEGMENT;
   const segments =
     extraSegmentCount > MAX_EXTRA_SEGMENT_COUNT
-      ? await writeCompactedTable<Entity>(adapters, table)
-      : [...storedSegments, await writeSegment(adapters, change)];
-  return {
-    ...snapshot,
-    segments: { ...snapshot.segments, [entity]: segments },
-    tables: { ...snapshot.tables, [entity]: table },
-  };
+      ? await writeCompactedTables(adapters, tables)
+      : [...snapshot.segments, await writeSegment(adapters, json)];
+  const inboxSegment =
+    tables.assignments === snapshot.tables.assignments
+      ? snapshot.inboxSegment
+      : await writeInboxSegment(adapters, tables.assignments);
+  return { cursor: page.cursor, segments, inboxSegment, tables };
 }
 
-async function writeCompactedTable<Entity extends SyncEntity>(
-  adapters: Adapters,
-  table: Table<Entity>,
+async function writeCompactedTables(
+  adapters: SyncAdapters,
+  tables: ReplicaTables,
 ): Promise<Segment[]> {
-  const rows = [...table.values()];
   const segments: Segment[] = [];
-  for (let start = 0; start < rows.length; start += ROWS_PER_COMPACTED_SEGMENT) {
-    const segmentRows = rows.slice(start, start + ROWS_PER_COMPACTED_SEGMENT);
-    segments.push(await writeSegment<Entity>(adapters, { rows: segmentRows, deletedIds: [] }));
+  for (const entity of SYNC_ENTITIES) {
+    const rows = [...tables[entity].values()];
+    for (let start = 0; start < rows.length; start += ROWS_PER_COMPACTED_SEGMENT) {
+      const changeSet = buildChangeSet(
+        entity,
+        rows.slice(start, start + ROWS_PER_COMPACTED_SEGMENT),
+      );
+      segments.push(await writeSegment(adapters, JSON.stringify(changeSet)));
+    }
   }
   return segments;
+}
+
+function writeInboxSegment(
+  adapters: SyncAdapters,
+  assignments: Table<"assignments">,
+): Promise<Segment> {
+  const rows = [...assignments.values()]
+    .filter(({ state }) => state !== "completed")
+    .sort((first, second) =>
+      (first.deadline ?? NO_DEADLINE) < (second.deadline ?? NO_DEADLINE) ? -1 : 1,
+    )
+    .slice(0, INBOX_SEGMENT_ROW_COUNT);
+  return writeSegment(adapters, JSON.stringify(buildChangeSet("assignments", rows)));
 }

@@ -1,4 +1,4 @@
-import type { SyncChanges, SyncEntity } from "@/api/generated/types.gen";
+import type { SyncChanges, SyncEntity, SyncPage } from "@/api/generated/types.gen";
 
 export type Row<Entity extends SyncEntity> = SyncChanges[Entity][number];
 export type Table<Entity extends SyncEntity> = ReadonlyMap<string, Row<Entity>>;
@@ -6,10 +6,7 @@ export type Table<Entity extends SyncEntity> = ReadonlyMap<string, Row<Entity>>;
 /** The rows that the gateway confirmed, by id. A table is replaced, never mutated. */
 export type ReplicaTables = { [Entity in SyncEntity]: Table<Entity> };
 
-export type TableChange<Entity extends SyncEntity> = {
-  rows: readonly Row<Entity>[];
-  deletedIds: readonly string[];
-};
+export type ChangeSet = Pick<SyncPage, "changes" | "deletions">;
 
 export const SYNC_ENTITIES = [
   "assignments",
@@ -33,10 +30,49 @@ export const EMPTY_TABLES: ReplicaTables = {
   notifications: new Map(),
 };
 
-export function applyTableChange<Entity extends SyncEntity>(
-  table: Map<string, Row<Entity>>,
-  change: TableChange<Entity>,
-): void {
-  for (const row of change.rows) table.set(row.id, row);
-  for (const id of change.deletedIds) table.delete(id);
+const NO_CHANGES: SyncChanges = {
+  assignments: [],
+  employees: [],
+  tasks: [],
+  documents: [],
+  documentTypes: [],
+  records: [],
+  certificates: [],
+  notifications: [],
+};
+
+/** Returns `tables` itself when the change sets are empty. Unchanged tables keep their identity. */
+export function applyChangeSets(
+  tables: ReplicaTables,
+  changeSets: readonly ChangeSet[],
+): ReplicaTables {
+  let result = tables;
+  for (const entity of SYNC_ENTITIES) {
+    const table = applyTableChanges(tables, entity, changeSets);
+    if (table !== tables[entity]) result = { ...result, [entity]: table };
+  }
+  return result;
+}
+
+function applyTableChanges<Entity extends SyncEntity>(
+  tables: ReplicaTables,
+  entity: Entity,
+  changeSets: readonly ChangeSet[],
+): Table<Entity> {
+  let copy: Map<string, Row<Entity>> | undefined;
+  for (const { changes, deletions } of changeSets) {
+    const tableDeletions = deletions.filter((deletion) => deletion.entity === entity);
+    if (changes[entity].length + tableDeletions.length === 0) continue;
+    copy ??= new Map<string, Row<Entity>>(tables[entity]);
+    for (const row of changes[entity]) copy.set(row.id, row);
+    for (const { id } of tableDeletions) copy.delete(id);
+  }
+  return copy ?? tables[entity];
+}
+
+export function buildChangeSet<Entity extends SyncEntity>(
+  entity: Entity,
+  rows: Row<Entity>[],
+): ChangeSet {
+  return { changes: { ...NO_CHANGES, [entity]: rows }, deletions: [] };
 }

@@ -1,15 +1,14 @@
-import type { SyncEntity } from "@/api/generated/types.gen";
-
 import { filterKeys, MANIFEST_KEY, SEGMENT_PREFIX } from "../storage-keys";
 import type { SyncContext } from "../sync-context";
 import { setReplicaTables } from "./replica-slice";
 import { EMPTY_SNAPSHOT, manifestSchema, type ReplicaSnapshot } from "./replica-snapshot";
-import { applyTableChange, type Row } from "./replica-tables";
-import { listSegmentKeys, readSegment } from "./segment-storage";
+import { applyChangeSets, type ChangeSet, EMPTY_TABLES } from "./replica-tables";
+import { listSegmentKeys, readSegment, type Segment } from "./segment-storage";
 
 export type Replica = {
-  loadManifest: () => Promise<void>;
-  loadTables: (entities: readonly SyncEntity[]) => Promise<void>;
+  /** Reads the manifest and shows the most urgent open assignments. */
+  loadInbox: () => Promise<void>;
+  loadAllTables: () => Promise<void>;
   getSnapshot: () => ReplicaSnapshot;
   commitSnapshot: (snapshot: ReplicaSnapshot) => Promise<void>;
   clearSnapshot: () => void;
@@ -20,26 +19,34 @@ export function createReplica({ adapters, store }: SyncContext): Replica {
   let current = EMPTY_SNAPSHOT;
 
   /** What did load stays readable; without a cursor, the next pull downloads everything again. */
-  async function loadOrInvalidate(partName: string, loadPart: () => Promise<void>): Promise<void> {
-    try {
-      await loadPart();
-    } catch {
-      // A parser's own message quotes the user's text, so it is not reported.
-      crashReporter.reportError(new Error(`Replica part ${partName} is unreadable`));
-      current = { ...current, cursor: null };
-    }
+  function invalidateCursor(partName: string): void {
+    // A parser's own message quotes the user's text, so it is not reported.
+    crashReporter.reportError(new Error(`Replica part ${partName} is unreadable`));
+    current = { ...current, cursor: null };
   }
 
-  async function loadTable<Entity extends SyncEntity>(entity: Entity): Promise<void> {
-    const table = new Map<string, Row<Entity>>();
-    for (const segment of current.segments[entity] ?? []) {
-      applyTableChange(table, await readSegment<Entity>(adapters, segment));
+  async function loadManifest(): Promise<void> {
+    const [json] = await storage.readValues([MANIFEST_KEY]);
+    if (json) current = { ...EMPTY_SNAPSHOT, ...manifestSchema.parse(JSON.parse(json)) };
+  }
+
+  async function loadSegments(segments: readonly Segment[]): Promise<void> {
+    const changeSets: ChangeSet[] = [];
+    for (const segment of segments) {
+      try {
+        changeSets.push(await readSegment(adapters, segment));
+      } catch {
+        invalidateCursor(segment.id);
+      }
     }
-    current = { ...current, tables: { ...current.tables, [entity]: table } };
+    current = { ...current, tables: applyChangeSets(EMPTY_TABLES, changeSets) };
+    store.dispatch(setReplicaTables(current.tables));
   }
 
   async function removeUnreachableSegments(): Promise<void> {
-    const reachableKeys = new Set(Object.values(current.segments).flat().flatMap(listSegmentKeys));
+    const reachableKeys = new Set(
+      current.segments.concat(current.inboxSegment ?? []).flatMap(listSegmentKeys),
+    );
     const keys = filterKeys(await storage.listKeys(), SEGMENT_PREFIX).filter(
       (key) => !reachableKeys.has(key),
     );
@@ -51,19 +58,15 @@ export function createReplica({ adapters, store }: SyncContext): Replica {
     clearSnapshot() {
       current = EMPTY_SNAPSHOT;
     },
-    loadManifest: () =>
-      loadOrInvalidate("manifest", async () => {
-        const [json] = await storage.readValues([MANIFEST_KEY]);
-        if (json) current = { ...EMPTY_SNAPSHOT, ...manifestSchema.parse(JSON.parse(json)) };
-      }),
-    async loadTables(entities) {
-      for (const entity of entities) await loadOrInvalidate(entity, () => loadTable(entity));
-      store.dispatch(setReplicaTables(current.tables));
+    async loadInbox() {
+      await loadManifest().catch(() => invalidateCursor("manifest"));
+      if (current.inboxSegment) await loadSegments([current.inboxSegment]);
     },
+    loadAllTables: () => loadSegments(current.segments),
     async commitSnapshot(snapshot) {
-      const { cursor, segments, tables } = snapshot;
-      if (cursor === current.cursor && tables === current.tables) return;
-      await storage.writeEntries([[MANIFEST_KEY, JSON.stringify({ cursor, segments })]]);
+      const { tables, ...manifest } = snapshot;
+      if (manifest.cursor === current.cursor && tables === current.tables) return;
+      await storage.writeEntries([[MANIFEST_KEY, JSON.stringify(manifest)]]);
       current = snapshot;
       store.dispatch(setReplicaTables(tables));
       await removeUnreachableSegments();

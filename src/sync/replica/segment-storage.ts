@@ -1,16 +1,15 @@
 import { z } from "zod";
 
-import type { SyncEntity } from "@/api/generated/types.gen";
-import type { Adapters } from "@/platform/adapters";
 import type { StorageEntry } from "@/platform/key-value-storage";
 
 import { SEGMENT_PREFIX } from "../storage-keys";
-import type { TableChange } from "./replica-tables";
+import type { SyncAdapters } from "../sync-context";
+import type { ChangeSet } from "./replica-tables";
 
 /** Android cannot read a value over about 2 MB; this many UTF-16 units take at most 768 KB. */
 const MAX_CHUNK_LENGTH = 256 * 1024;
 
-/** One immutable `TableChange`, stored as JSON text in `chunkCount` values. */
+/** One immutable `ChangeSet`, stored as JSON text in `chunkCount` values. */
 export const segmentSchema = z.object({ id: z.string(), chunkCount: z.number() });
 
 export type Segment = z.infer<typeof segmentSchema>;
@@ -19,12 +18,12 @@ export function listSegmentKeys({ id, chunkCount }: Segment): string[] {
   return Array.from({ length: chunkCount }, (_, index) => getChunkKey(id, index));
 }
 
-export async function writeSegment<Entity extends SyncEntity>(
-  { storage, random }: Adapters,
-  change: TableChange<Entity>,
+export async function writeSegment(
+  { storage, random }: SyncAdapters,
+  changeSetJson: string,
 ): Promise<Segment> {
   const id = random.createUuid();
-  const entries = splitIntoChunks(JSON.stringify(change)).map((chunk, index): StorageEntry => [
+  const entries = splitIntoChunks(changeSetJson).map((chunk, index): StorageEntry => [
     getChunkKey(id, index),
     chunk,
   ]);
@@ -32,18 +31,16 @@ export async function writeSegment<Entity extends SyncEntity>(
   return { id, chunkCount: entries.length };
 }
 
-/** Rows are validated once, on arrival from the gateway, so reading checks only the envelope. */
-export async function readSegment<Entity extends SyncEntity>(
-  { storage }: Adapters,
-  segment: Segment,
-): Promise<TableChange<Entity>> {
+export async function readSegment({ storage }: SyncAdapters, segment: Segment): Promise<ChangeSet> {
   const chunks = await storage.readValues(listSegmentKeys(segment));
-  if (chunks.includes(null)) throw new Error(`Replica segment ${segment.id} lacks a chunk`);
-  return z.custom<TableChange<Entity>>(hasChangeEnvelope).parse(JSON.parse(chunks.join("")));
+  const value: unknown = chunks.includes(null) ? null : JSON.parse(chunks.join(""));
+  if (!isChangeSet(value)) throw new Error(`Replica segment ${segment.id} is not a change set`);
+  return value;
 }
 
-function hasChangeEnvelope(value: unknown): boolean {
-  return typeof value === "object" && value !== null && "rows" in value && "deletedIds" in value;
+/** Rows are validated once, on arrival from the gateway, so reading checks only the envelope. */
+function isChangeSet(value: unknown): value is ChangeSet {
+  return typeof value === "object" && value !== null && "changes" in value && "deletions" in value;
 }
 
 function getChunkKey(segmentId: string, index: number): string {
