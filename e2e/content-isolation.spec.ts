@@ -27,7 +27,7 @@ const test = baseTest.extend<{ remote: RemoteServer }>({
 /** The control request shows that the server is reachable and that earlier ones had time to arrive. */
 async function expectOnlyControlRequest(page: Page, remote: RemoteServer) {
   await page.evaluate(
-    async (url) => void (await fetch(url, { mode: "no-cors" })),
+    (url) => fetch(url, { mode: "no-cors" }).then(({ type }) => type),
     `${remote.url}/control`,
   );
   expect(remote.requestPaths).toEqual(["/control"]);

@@ -77,9 +77,10 @@ export function createSyncClient(adapters: SyncAdapters): SyncClient {
   );
 
   async function loadState(): Promise<boolean> {
-    const isLoaded = await loadStoredState(context);
+    // Without the outbox, eviction could not tell which stored files are unsent.
+    if (!(await loadStoredState(context))) return false;
     await files.loadFiles().catch((error: unknown) => adapters.crashReporter.reportError(error));
-    return isLoaded;
+    return true;
   }
 
   async function ensureLoaded(): Promise<boolean> {

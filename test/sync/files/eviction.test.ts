@@ -104,3 +104,17 @@ it("removes the parts of a download that nothing will resume", async () => {
 
   expect(adapters.files.filesByPath.size).toBe(0);
 });
+
+it("keeps an unsent edit when the outbox could not be read at start-up", async () => {
+  const fixture = await startFileCacheFixture([first]);
+  fixture.proxy.setFault("offline");
+  const edit = await fixture.queueEdit(first, "Unsent edit");
+  jest
+    .spyOn(fixture.adapters.storage, "listKeys")
+    .mockRejectedValue(new Error("Storage is locked"));
+  await fixture.restart();
+
+  await fixture.client.files.clearCache();
+
+  expect(await fixture.adapters.files.hasFile(getContentPath(edit.hashSha256))).toBe(true);
+});

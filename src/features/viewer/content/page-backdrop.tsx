@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { createThemedStyles } from "@/theme/theme";
 
-/** The ground behind pages, dark enough in both themes for white paper to stand out. */
+/** The background of pages, dark enough in both themes for white paper to stand out. */
 export function PageBackdrop({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return <View style={styles.backdrop}>{children}</View>;

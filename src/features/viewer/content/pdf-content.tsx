@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTranslation } from "@/i18n";
 import type { LocalVersion } from "@/sync/views/local-rows";
-import { createThemedStyles } from "@/theme/theme";
+import { colorsByScheme } from "@/theme/colors";
 import { floatingShadow, radii, spacing } from "@/theme/tokens";
 import { Text } from "@/ui/text";
 
@@ -18,14 +18,13 @@ type PagePosition = { pageNumber: number; pageCount: number };
 
 function PageIndicator(position: PagePosition): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + spacing.md;
   return (
     <View style={[styles.indicator, { bottom }]}>
       <Text
         variant="caption"
         weight="medium"
-        color="background"
+        style={styles.indicatorText}
         isTabular
         aria-label={t("viewer.pageLabel", position)}
       >
@@ -67,15 +66,17 @@ export function PdfContent({ version }: { version: LocalVersion }): ReactElement
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+// The indicator lies on white paper in both themes.
+const styles = StyleSheet.create({
   indicator: {
     position: "absolute",
     alignSelf: "center",
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.full,
-    backgroundColor: colors.textPrimary,
+    backgroundColor: colorsByScheme.light.textPrimary,
     boxShadow: floatingShadow,
     pointerEvents: "none",
   },
-}));
+  indicatorText: { color: colorsByScheme.light.background },
+});

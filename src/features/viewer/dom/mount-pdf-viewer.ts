@@ -33,7 +33,8 @@ export function mountPdfViewer(
 
   function fitToWidth(): void {
     if (container.clientWidth === 0) return;
-    viewer.currentScaleValue = "page-width";
+    // "auto" fits the width, up to 125% of the paper size on a tablet.
+    viewer.currentScaleValue = "auto";
     fitScale = viewer.currentScale;
   }
 

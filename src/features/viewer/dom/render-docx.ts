@@ -4,10 +4,13 @@ import JSZip from "jszip";
 import { removeLinkTargets } from "./isolated-frame";
 import { addZoomListener, resizeAroundPoint } from "./zoom-gestures";
 
+/** On a tablet the page stops growing, as it does in the PDF viewer. */
+const MAX_FIT_SCALE = 1.25;
+
 const CSS = `
 html { -webkit-text-size-adjust: none; }
 body { margin: 0; }
-#bounds { overflow: hidden; }
+#bounds { margin: 0 auto; overflow: hidden; }
 #pages { width: max-content; transform-origin: 0 0; }
 #pages .docx-wrapper { background: none; padding: 0; }
 #pages .docx-wrapper > section.docx { box-shadow: none; margin-bottom: 16px; }`;
@@ -55,7 +58,8 @@ export async function renderDocx(
 
   let currentZoom = 1;
   function applyScale(): void {
-    const scale = (documentElement.clientWidth / pages.offsetWidth) * currentZoom;
+    const scale =
+      Math.min(MAX_FIT_SCALE, documentElement.clientWidth / pages.offsetWidth) * currentZoom;
     pages.style.transform = `scale(${scale})`;
     bounds.style.width = `${pages.offsetWidth * scale}px`;
     bounds.style.height = `${pages.offsetHeight * scale}px`;
