@@ -13,5 +13,6 @@ export async function runBackgroundSync(context: AlertContext): Promise<boolean>
   if (outcome !== "synced") return false;
   await postNewAlerts(context);
   await updateRemindersAndBadge(context);
+  await client.files.prefetchFiles();
   return true;
 }
