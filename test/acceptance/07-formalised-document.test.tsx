@@ -42,6 +42,7 @@ it("signs the formalised document, and OpenSSL verifies the result", async () =>
   pressSign();
   await screen.findByText("Signature pending");
   await app.advanceTime(5000);
+  await app.syncNow();
 
   await screen.findByText(/^Valid · version 1/);
   expect(await verifyDocumentSignatures(gateway, documentId)).toBe(1);

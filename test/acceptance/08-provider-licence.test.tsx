@@ -61,6 +61,7 @@ it("signs on a licensed device, and OpenSSL verifies the result", async () => {
   signWithPin(PIN);
   await screen.findByText("Signature pending");
   await app.advanceTime(5000);
+  await app.syncNow();
 
   await screen.findByText(/^Valid · version 1/);
   expect(await verifyDocumentSignatures(gateway, documentId)).toBe(1);

@@ -68,6 +68,7 @@ it("shows a failed write and queues nothing", async () => {
 
 it("names a refusal on the card, and a new signature replaces the refused one", async () => {
   const app = await renderSigningApp();
+  await app.syncNow();
   app.gateway.refuseNextItem(422, "certificate_revoked");
   await openSignSheet();
   signWithPin(FAKE_PIN);
