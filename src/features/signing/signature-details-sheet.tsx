@@ -37,7 +37,11 @@ export function SignatureDetailsSheet({
       subtitle={version && `${document.name} · ${t("signing.version", { number: version.number })}`}
       footer={version && <ShareButtons version={version} signature={signature} />}
     >
-      <Banner {...SIGNATURE_MARKS[status]} message={t(`signing.validityDetail.${status}`)} />
+      <Banner
+        {...SIGNATURE_MARKS[status]}
+        title={`${t(`signing.validity.${status}`)}.`}
+        message={t(`signing.validityDetail.${status}`)}
+      />
       {hasNewerVersion(document, signature) && (
         <Banner
           icon={InformationCircleIcon}
