@@ -31,7 +31,7 @@ async function openDemoApproval({ page, language, setOffline }: Context) {
 async function openOwnApproval({ page, gateway, language, signIn }: Context) {
   const subject = SUBJECTS[language];
   const document = { id: randomUUID(), typeId: "memo", name: subject, authorId: "m.kuznetsova" };
-  const versions: object[] = [];
+  const versions: { id: string; fileName: string; mime: string }[] = [];
   async function addVersion() {
     const id = randomUUID();
     await gateway.integration.putFile(id, Buffer.from(`${subject} ${id}`));

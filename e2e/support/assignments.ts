@@ -5,8 +5,13 @@ import type { Locator, Page } from "@playwright/test";
 import type { GatewayAdmin } from "../../dev/gateway/gateway-admin";
 import { createEmployee } from "../../test/support/test-gateway";
 
+type TaskInput = Parameters<GatewayAdmin["integration"]["putTasks"]>[0][number];
+
 /** Starts one task for a new employee, so that deciding it changes nothing for other tests. */
-export async function createAssignment(gateway: GatewayAdmin, task: object) {
+export async function createAssignment(
+  gateway: GatewayAdmin,
+  task: Partial<TaskInput> & { subject: string },
+) {
   const user = await createEmployee(gateway);
   const taskId = randomUUID();
   await gateway.integration.putTasks([

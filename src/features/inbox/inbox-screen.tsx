@@ -12,9 +12,13 @@ import { ListDetailLayout } from "@/ui/list-detail-layout";
 import { useIsWide } from "@/ui/use-is-wide";
 
 import { InboxPane } from "./inbox-pane";
-import { EMPTY_SEARCH } from "./inbox-rules";
+import { EMPTY_SEARCH, type InboxSearch } from "./inbox-rules";
 import { findNextAssignmentId } from "./next-assignment";
 import { useInboxView } from "./use-inbox-view";
+
+function openAssignmentScreen(id: string, search: InboxSearch | null): void {
+  router.navigate({ pathname: "/assignment/[id]", params: { id, ...search } });
+}
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,14 +33,14 @@ export function InboxScreen(): ReactElement {
   const openAssignment = useCallback(
     (id: string) => {
       if (isWide) setDetail({ id, isAutoOpened: false });
-      else router.navigate({ pathname: "/assignment/[id]", params: { id, ...search } });
+      else openAssignmentScreen(id, search);
     },
     [isWide, search],
   );
 
   // When a rotation removes the detail pane, its assignment continues as a screen.
   const openDetailAsScreen = useEffectEvent(() => {
-    if (detail && isFocused) openAssignment(detail.id);
+    if (detail && isFocused) openAssignmentScreen(detail.id, search);
   });
   useEffect(() => {
     if (!isWide) openDetailAsScreen();
