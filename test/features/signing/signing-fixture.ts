@@ -10,7 +10,7 @@ import { renderApp } from "../../support/render-app";
 export const SERVER_CERTIFICATE = buildCertificate({ issuer: "Server Test CA" });
 
 /** A document whose file is its id as text. */
-export function buildTextDocument(id: string, name: string) {
+function buildTextDocument(id: string, name: string) {
   const hashSha256 = createHash("sha256").update(id).digest("hex");
   const version = buildVersion({
     id: `${id}-1`,
