@@ -31,5 +31,5 @@ export async function fillTask(subject: string, performerName: string) {
 
 export async function submitEditor(buttonName = "Start") {
   await pressButton(buttonName);
-  await waitFor(() => expect(screen.queryByLabelText("Subject")).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText("Subject")).not.toBeOnTheScreen());
 }
