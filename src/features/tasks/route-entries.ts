@@ -56,7 +56,7 @@ function listLaterPerformerIds(task: LocalTask, steps: readonly RouteStep[]): st
 
 function buildEntry(
   step: RouteStep,
-  { kind }: LocalTask,
+  { kind, state }: LocalTask,
   { t, userId, getName, formatDate }: RouteContext,
 ): TimelineEntry {
   const status = getStepStatus(step, kind);
@@ -68,7 +68,7 @@ function buildEntry(
   return {
     id: step.assignmentId,
     ...STEP_APPEARANCES[status],
-    title: t(`taskRoute.${person}.${status}`, {
+    title: t(state === "queued" ? "taskRoute.unsent" : `taskRoute.${person}.${status}`, {
       name: getName(step.performerId),
       recipient: step.forwardedToId === null ? "" : getName(step.forwardedToId),
     }),

@@ -57,5 +57,5 @@ it("names the recipient of a forward", () => {
 });
 
 it("derives the route of a queued task from its performers", () => {
-  expect(listEntries({ state: "queued" })).toEqual([["Waiting for Olga", "Then Anna, Sergey"]]);
+  expect(listEntries({ state: "queued" })).toEqual([["Will go to Olga", "Then Anna, Sergey"]]);
 });

@@ -3,6 +3,7 @@ export const taskRoute = {
   parents: "Part of",
   then: "Then {{names}}",
   notReached: "Did not reach {{names}}",
+  unsent: "Will go to {{name}}",
   quote: "“{{text}}”",
   states: {
     queued: "Queued",

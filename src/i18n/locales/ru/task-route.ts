@@ -6,6 +6,7 @@ export const taskRoute: Translation<typeof english> = {
   parents: "В рамках задачи",
   then: "Далее: {{names}}",
   notReached: "Не получили задание: {{names}}",
+  unsent: "{{name}}: получит задание после отправки",
   quote: "«{{text}}»",
   states: {
     queued: "В очереди",

@@ -43,7 +43,7 @@ export const tasks: Translation<typeof english> = {
     subtasks: "Подзадачи",
     correct: "Исправить",
     delete: "Удалить",
-    startAgain: "Повторить",
+    startAgain: "Создать копию",
     abort: "Прекратить",
     abortTitle: "Прекратить задачу?",
     abortMessage:
