@@ -25,7 +25,7 @@ export function TaskBadges({ task, syncState }: TaskBadgesProps): ReactElement {
   const status = getTaskStatus(task);
   return (
     <>
-      <Badge label={t(`assignments.kinds.${task.kind}`)} />
+      <Badge label={t(`tasks.kinds.${task.kind}`)} />
       {status !== "queued" && (
         <Badge label={t(`taskRoute.states.${status}`)} tone={STATUS_TONES[status]} />
       )}

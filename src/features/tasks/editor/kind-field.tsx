@@ -11,7 +11,7 @@ export function KindField(): ReactElement {
   const { value, setValue } = useTaskField<"kind">();
   const options = zTaskKind.options.map((kind) => ({
     value: kind,
-    label: t(`assignments.kinds.${kind}`),
+    label: t(`tasks.kinds.${kind}`),
   }));
   return (
     <SegmentedControl

@@ -38,7 +38,7 @@ export function TaskRow({ task, now, ...rowProps }: TaskRowProps): ReactElement 
       date={isActiveTask(task) ? deadline : formatShortDate(task.updatedAt, now)}
       isLate={isOverdueTask(task, now)}
       markLabels={[
-        t(`assignments.kinds.${task.kind}`),
+        t(`tasks.kinds.${task.kind}`),
         t(`taskRoute.states.${getTaskStatus(task)}`),
         progress,
         syncLabel,
@@ -59,7 +59,7 @@ export function DraftRow({ draft, now }: { draft: TaskDraft; now: Date }): React
   const { id, values, updatedAt } = draft;
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const labels = [t(`assignments.kinds.${values.kind}`), t("tasks.draft")];
+  const labels = [t(`tasks.kinds.${values.kind}`), t("tasks.draft")];
   return (
     <RowLayout
       subject={values.subject.trim() || t("tasks.list.noSubject")}

@@ -4,6 +4,7 @@ export const tasks = {
   draft: "Draft",
   open: "Open",
   progress: "{{doneCount}} of {{totalCount}}",
+  kinds: { simple: "Task", approval: "Approval", review: "Review", sign: "Signing" },
   filters: { active: "Active", overdue: "Overdue", drafts: "Drafts", finished: "Finished" },
   empty: {
     active: "No active tasks",

@@ -7,6 +7,7 @@ export const tasks: Translation<typeof english> = {
   draft: "Черновик",
   open: "Открыть",
   progress: "{{doneCount}} из {{totalCount}}",
+  kinds: { simple: "Задача", approval: "Согласование", review: "Рассмотрение", sign: "Подписание" },
   filters: {
     active: "Активные",
     overdue: "Просроченные",
