@@ -39,7 +39,7 @@ async function openOwnApproval({ page, gateway, language, signIn }: Context) {
     await gateway.integration.putDocuments([{ ...document, versions }]);
   }
   await addVersion();
-  const attachmentRefs = [{ kind: "document", refId: document.id }];
+  const attachmentRefs = [{ kind: "document" as const, refId: document.id }];
   const { user } = await createAssignment(gateway, { subject, kind: "approval", attachmentRefs });
   await signIn(user);
   await getInboxRow(page, subject).click();
