@@ -1,3 +1,5 @@
+import { access, constants, mkdir } from "node:fs/promises";
+
 import { NestFactory } from "@nestjs/core";
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import { Logger } from "nestjs-pino";
@@ -14,6 +16,9 @@ async function startGateway(): Promise<void> {
     throw new Error("Invalid configuration. LICENCE_PUBLIC_KEY: must be set.");
   }
   await assertDatabaseReady(settings.DATABASE_URL);
+  // An unusable FILE_DIRECTORY stops the start, instead of failing the first user's upload.
+  await mkdir(settings.FILE_DIRECTORY, { recursive: true });
+  await access(settings.FILE_DIRECTORY, constants.W_OK);
 
   const application = await NestFactory.create<NestExpressApplication>(
     ServerModule,

@@ -4,6 +4,7 @@ import { Reflector } from "@nestjs/core";
 import { ApiKeysService } from "../api-keys/api-keys.service.js";
 import { SessionsService } from "../sessions/sessions.service.js";
 import { Access, type AuthenticatedRequest } from "./access.decorators.js";
+import { readBearerToken } from "./tokens.js";
 
 @Injectable()
 export class AccessGuard implements CanActivate {
@@ -19,7 +20,7 @@ export class AccessGuard implements CanActivate {
     if (access === "public") return true;
 
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
+    const token = readBearerToken(request);
     if (access === "session") {
       request.caller = await this.sessionsService.authenticateToken(token);
       request.actor = { actorType: "employee", actorId: request.caller.employeeId };

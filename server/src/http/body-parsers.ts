@@ -3,6 +3,8 @@ import type { IncomingMessage, ServerResponse } from "node:http";
 
 import express, { type RequestHandler } from "express";
 
+import type { ApiKeysService } from "../api-keys/api-keys.service.js";
+import { readBearerToken } from "../auth/tokens.js";
 import { ProblemError } from "../problems/problem-error.js";
 
 const MEGABYTE = 1024 * 1024;
@@ -30,9 +32,21 @@ function createLimitedParser(limit: number, createParser: typeof express.json): 
   };
 }
 
-export function createBodyParser(): RequestHandler {
+/** Parsing 10 MB of JSON can take 240 MB of memory, and the access guard runs only afterwards. */
+function requireApiKey(apiKeysService: ApiKeysService, parseBody: RequestHandler): RequestHandler {
+  return (request, response, next) => {
+    apiKeysService
+      .authenticateKey(readBearerToken(request), "integration")
+      .then(() => parseBody(request, response, next), next);
+  };
+}
+
+export function createBodyParser(apiKeysService: ApiKeysService): RequestHandler {
   const parseAppJson = createLimitedParser(MEGABYTE, express.json);
-  const parseIntegrationJson = createLimitedParser(10 * MEGABYTE, express.json);
+  const parseIntegrationJson = requireApiKey(
+    apiKeysService,
+    createLimitedParser(10 * MEGABYTE, express.json),
+  );
   const parseConsoleForm = createLimitedParser(MEGABYTE, express.urlencoded);
   return (request, response, next) => {
     // A file is streamed, even when its content type is JSON.

@@ -8,6 +8,7 @@ import type { NextFunction, Request, Response } from "express";
 import helmet from "helmet";
 import { Logger } from "nestjs-pino";
 
+import { ApiKeysService } from "../api-keys/api-keys.service.js";
 import { Configuration } from "../config/configuration.js";
 import { MetricsService } from "../metrics/metrics.service.js";
 import { ProblemFilter } from "../problems/problem.filter.js";
@@ -54,7 +55,7 @@ export function configureHttp(application: NestExpressApplication): void {
     helmet(),
     forbidCaching,
     compression({ filter: isCompressible, level: constants.Z_BEST_SPEED }),
-    createBodyParser(),
+    createBodyParser(application.get(ApiKeysService)),
   );
   application.useGlobalPipes(
     new StandardSchemaValidationPipe({ exceptionFactory: createValidationProblem }),

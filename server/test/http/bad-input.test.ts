@@ -61,6 +61,12 @@ it.each([
   expect(await response.json()).toMatchObject({ code: expectedCode });
 });
 
+it("checks the API key before it parses an integration body", async () => {
+  const response = await gateway.request("put", "/integration/tasks").type("json").send("{");
+
+  expect(response.body.code).toBe("invalid_api_key");
+});
+
 it.each(["/outbox/%E0%A4%A", "/outbox/%00"])("refuses the path %s", async (path) => {
   const user = await gateway.createUser();
 
