@@ -17,6 +17,9 @@ import { ConnectLayout } from "./connect-layout";
 import { FailureMessage } from "./failure-message";
 import { createConnectSchema } from "./form-schemas";
 import { NewPasswordStep } from "./new-password-step";
+import { ScanCodeButton } from "./scan-code-button";
+import { SetupNotice } from "./setup-notice";
+import { useSetupAddress } from "./use-setup-address";
 import { useSignIn } from "./use-sign-in";
 
 const IDENTIFIER_INPUT_PROPS = {
@@ -44,6 +47,12 @@ export function ConnectForm(): ReactElement {
       return flow.signIn({ serverUrl: address, login, password });
     },
   });
+  const { received, receiveAddress } = useSetupAddress((address) => {
+    form.setFieldValue("address", address);
+    // Anyone can send a link, so a password typed for another gateway must not go to this one.
+    form.resetField("password");
+    flow.clearFailure();
+  });
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
   const submitForm = (): void => void form.handleSubmit();
 
@@ -61,11 +70,17 @@ export function ConnectForm(): ReactElement {
       title={t("connect.title")}
       message={t("connect.subtitle")}
       hasErrorAtEnd={isPasswordFailure || isOtherFailure}
-      buttons={<Button label={t("connect.signIn")} isLoading={isSubmitting} onPress={submitForm} />}
+      buttons={
+        <>
+          <Button label={t("connect.signIn")} isLoading={isSubmitting} onPress={submitForm} />
+          <ScanCodeButton onAddress={receiveAddress} />
+        </>
+      }
     >
       {notice === "deviceWiped" && (
         <Banner icon={InformationCircleIcon} tone="warning" message={t("connect.wiped")} />
       )}
+      {received && <SetupNotice problem={received.problem} />}
       <form.AppField name="address">
         {(field) => (
           <field.TextField

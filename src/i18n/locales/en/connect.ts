@@ -17,6 +17,20 @@ export const connect = {
   secure: "{{name}} · secure connection",
   unencrypted: "{{name}} · not encrypted",
   wiped: "Your administrator erased Paraph’s data on this device. Sign in to download it again.",
+  setup: {
+    scan: "Scan setup code",
+    title: "Setup code",
+    hint: "Point the camera at the code from your administrator.",
+    foreignCode: "This is not a Paraph setup code. Try another one.",
+    cameraFailed: "The camera did not start. Type the address instead.",
+    deniedTitle: "No access to the camera",
+    deniedMessage: "Allow the camera in the settings, or type the gateway address.",
+    openSettings: "Open settings",
+    typeAddress: "Type the address",
+    filled: "Check that this address is your organisation’s before you sign in.",
+    invalid: "This code or link has no valid address. Ask your administrator for a new one.",
+    insecure: "This code or link has no secure (https) address. Tell your administrator.",
+  },
   advice: {
     gateway_unreachable: "Check the address, your connection and your VPN.",
     unsupported_version:
