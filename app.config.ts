@@ -6,6 +6,7 @@ import { version } from "./package.json";
 // Any other value builds the production variant, so a mistyped value never allows HTTP.
 const isDevelopment = process.env.APP_VARIANT === "development";
 const applicationId = `${process.env.APP_ID ?? "app.paraph.mobile"}${isDevelopment ? ".dev" : ""}`;
+const buildNumber = process.env.APP_BUILD_NUMBER ?? "1";
 
 const BRAND_COLOR = "#FFE14D";
 
@@ -20,6 +21,7 @@ const config: ExpoConfig = {
   locales: { en: "./assets/locales/en.json", ru: "./assets/locales/ru.json" },
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber,
     supportsTablet: true,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
@@ -29,6 +31,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     adaptiveIcon: {
       backgroundColor: BRAND_COLOR,
