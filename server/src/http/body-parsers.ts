@@ -33,17 +33,25 @@ function createLimitedParser(limit: number, createParser: typeof express.json): 
 }
 
 /** Parsing 10 MB of JSON can take 240 MB of memory, and the access guard runs only afterwards. */
-function requireApiKey(apiKeysService: ApiKeysService, parseBody: RequestHandler): RequestHandler {
+function restrictToApiKey(
+  apiKeysService: ApiKeysService,
+  parseBody: RequestHandler,
+): RequestHandler {
   return (request, response, next) => {
-    apiKeysService
-      .authenticateKey(readBearerToken(request), "integration")
-      .then(() => parseBody(request, response, next), next);
+    apiKeysService.authenticateKey(readBearerToken(request), "integration").then(
+      () => parseBody(request, response, next),
+      (error: unknown) => {
+        // The guard refuses the same key, and the metrics then know the route.
+        const isKeyInvalid = error instanceof ProblemError && error.code === "invalid_api_key";
+        next(isKeyInvalid ? undefined : error);
+      },
+    );
   };
 }
 
 export function createBodyParser(apiKeysService: ApiKeysService): RequestHandler {
   const parseAppJson = createLimitedParser(MEGABYTE, express.json);
-  const parseIntegrationJson = requireApiKey(
+  const parseIntegrationJson = restrictToApiKey(
     apiKeysService,
     createLimitedParser(10 * MEGABYTE, express.json),
   );

@@ -43,6 +43,15 @@ function createParameterArbitrary({ parameters = [] }: Operation, location: stri
   return fc.record(Object.fromEntries(entries), { noNullPrototype: true });
 }
 
+/** `fetch` refuses to send other characters in a header. */
+function toAsciiHeaders(headers: Record<string, string>) {
+  const entries = Object.entries(headers).map(([name, value]) => [
+    name,
+    value.replace(/[^ -~]/g, "?"),
+  ]);
+  return Object.fromEntries(entries);
+}
+
 function createBodyArbitrary({ requestBody }: Operation) {
   if (!requestBody || "$ref" in requestBody) return fc.constant(undefined);
   const schema = requestBody.content["application/json"]?.schema;
@@ -58,7 +67,7 @@ it.each(operations)("never answers 500 to $method $path", async ({ method, path,
   const requests = fc.record({
     pathValues: createParameterArbitrary(operation, "path"),
     query: createParameterArbitrary(operation, "query"),
-    headers: createParameterArbitrary(operation, "header"),
+    headers: createParameterArbitrary(operation, "header").map(toAsciiHeaders),
     body: createBodyArbitrary(operation),
   });
 
