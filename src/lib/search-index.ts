@@ -1,7 +1,7 @@
 import { matchesSearchTerms, type SearchEntry, type SearchTerm } from "./search-matching";
 
 /**
- * Each bucket is a bitmap of the rows that contain a character, or a pair of adjacent characters,
+ * Each bucket is a bitmap of the rows that contain a sequence of one to three characters
  * with that hash. A query intersects bitmaps and compares text only for the rows that remain.
  */
 export type SearchIndex<Row> = {
@@ -15,21 +15,22 @@ export type SearchMatches<Row> = { rows: Row[]; hasMore: boolean };
 
 const BUCKET_BITS = 11;
 const BUCKET_COUNT = 1 << BUCKET_BITS;
+const HASH_SHIFT = 32 - BUCKET_BITS;
 const ROWS_PER_WORD = 32;
 /** 2^32 divided by the golden ratio, for multiplicative hashing. */
 const HASH_MULTIPLIER = 0x9e3779b1;
 
-function getBucket(codes: number): number {
-  return Math.imul(codes, HASH_MULTIPLIER) >>> (32 - BUCKET_BITS);
-}
-
 function forEachBucket(text: string, visitBucket: (bucket: number) => void): void {
-  let previousCode = 0;
+  let characterHash = 0;
+  let pairHash = 0;
   for (let offset = 0; offset < text.length; offset++) {
     const code = text.charCodeAt(offset);
-    visitBucket(getBucket(code));
-    if (offset > 0) visitBucket(getBucket((previousCode << 16) | code));
-    previousCode = code;
+    const tripleHash = Math.imul(pairHash ^ code, HASH_MULTIPLIER);
+    pairHash = Math.imul(characterHash ^ code, HASH_MULTIPLIER);
+    characterHash = Math.imul(code, HASH_MULTIPLIER);
+    visitBucket(characterHash >>> HASH_SHIFT);
+    if (offset >= 1) visitBucket(pairHash >>> HASH_SHIFT);
+    if (offset >= 2) visitBucket(tripleHash >>> HASH_SHIFT);
   }
 }
 
@@ -43,9 +44,11 @@ export function buildSearchIndex<Row>(
   entries.forEach(({ text, number }, rowIndex) => {
     const blockOffset = Math.floor(rowIndex / ROWS_PER_WORD) * BUCKET_COUNT;
     const rowBit = 1 << (rowIndex % ROWS_PER_WORD);
-    forEachBucket(`${text} ${number}`, (bucket) => {
+    const setRowBit = (bucket: number): void => {
       bitmaps[blockOffset + bucket] = (bitmaps[blockOffset + bucket] ?? 0) | rowBit;
-    });
+    };
+    forEachBucket(text, setRowBit);
+    forEachBucket(number, setRowBit);
   });
   return { rows, entries, bitmaps };
 }

@@ -1,5 +1,5 @@
 import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
-import WifiDisconnected01Icon from "@hugeicons/core-free-icons/WifiDisconnected01Icon";
+import WifiOff01Icon from "@hugeicons/core-free-icons/WifiOff01Icon";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -22,9 +22,7 @@ export function CacheOnlyNote({ search }: NoteProps): ReactElement | null {
   const { t } = useTranslation();
   useAnnouncement(search.status === "offline" ? t("search.offline") : null);
   if (search.status === "offline")
-    return (
-      <Banner icon={WifiDisconnected01Icon} message={t("search.offline")} style={styles.note} />
-    );
+    return <Banner icon={WifiOff01Icon} message={t("search.offline")} style={styles.note} />;
   if (search.status !== "failed") return null;
   const action = hasErrorCode(search.error, "session_expired")
     ? { label: t("sync.signIn"), onPress: () => router.navigate("/sign-in") }

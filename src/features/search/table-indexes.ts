@@ -1,4 +1,4 @@
-import { lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
+import { lruMemoize } from "@reduxjs/toolkit";
 
 import type { DirectoryRecord, Employee } from "@/api/generated/types.gen";
 import { sortDocuments } from "@/features/documents/list/list-rules";
@@ -20,12 +20,15 @@ export type DocumentIndex = SearchIndex<LocalDocument> & {
 };
 
 /** Unchanged rows keep their identity, so a rebuild normalises only the changed ones. */
-const getMemoizedEntry = weakMapMemoize((document: LocalDocument, authorName: string) =>
-  createSearchEntry([document.name, authorName], document.regNumber),
-);
+const entryCache = new WeakMap<LocalDocument, { authorName: string; entry: SearchEntry }>();
 
 export function getDocumentEntry(document: LocalDocument, employees: Employees): SearchEntry {
-  return getMemoizedEntry(document, employees.get(document.authorId)?.name ?? "");
+  const authorName = employees.get(document.authorId)?.name ?? "";
+  const cached = entryCache.get(document);
+  if (cached?.authorName === authorName) return cached.entry;
+  const entry = createSearchEntry([document.name, authorName], document.regNumber);
+  entryCache.set(document, { authorName, entry });
+  return entry;
 }
 
 export const getDocumentIndex = lruMemoize(

@@ -1,9 +1,8 @@
-import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
 import { type ReactElement, useState } from "react";
 
 import { useTranslation } from "@/i18n";
+import { Button } from "@/ui/button";
 import { ConfirmDialog } from "@/ui/confirm-dialog";
-import { IconButton } from "@/ui/icon-button";
 
 /** Removes a form's draft after a confirmation. */
 export function DiscardButton({ onDiscard }: { onDiscard: () => void }): ReactElement {
@@ -11,9 +10,11 @@ export function DiscardButton({ onDiscard }: { onDiscard: () => void }): ReactEl
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton
-        icon={Delete02Icon}
-        label={t("documents.fields.discardChanges")}
+      <Button
+        variant="text"
+        size="small"
+        label={t("documents.fields.discard")}
+        accessibilityLabel={t("documents.fields.discardChanges")}
         onPress={() => setIsOpen(true)}
       />
       <ConfirmDialog

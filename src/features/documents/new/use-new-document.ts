@@ -52,7 +52,8 @@ export function useNewDocument(): NewDocument {
 
   const [{ id, ...opening }] = useState(() => {
     const draft = selectDocumentDraft(client.store.getState());
-    const typeId = draft?.typeId ?? "";
+    const types = selectDocumentTypes(client.store.getState());
+    const typeId = draft && types.has(draft.typeId) ? draft.typeId : "";
     const entries = buildTypeEntries(typeId, draft?.inputs ?? []);
     const initialValues = { typeId, entries, file: draft?.file ?? null };
     return { id: draft?.id ?? random.createUuid(), initialValues, isRestored: draft !== null };

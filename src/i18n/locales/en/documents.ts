@@ -48,7 +48,7 @@ export const documents = {
     choose: "Choose",
     chooseDate: "Choose a date",
     saved: "Changes saved",
-    invalid: "Check the fields marked in red",
+    invalid: "Check the fields that show an error",
     draftRestored: "Your unsaved changes are restored.",
     discard: "Discard",
     discardChanges: "Discard changes",

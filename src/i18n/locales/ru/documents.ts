@@ -51,7 +51,7 @@ export const documents: Translation<typeof english> = {
     choose: "Выберите",
     chooseDate: "Выберите дату",
     saved: "Изменения сохранены",
-    invalid: "Проверьте поля, отмеченные красным",
+    invalid: "Проверьте поля с ошибками",
     draftRestored: "Несохранённые изменения восстановлены.",
     discard: "Сбросить",
     discardChanges: "Сбросить изменения",
