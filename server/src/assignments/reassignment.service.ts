@@ -75,7 +75,7 @@ export class ReassignmentService implements OnModuleInit {
     });
   }
 
-  /** No step is skipped: the author decides or forwards it. Without an active author the task ends. */
+  /** No step is skipped: a task that its author cannot take over is aborted. */
   private async returnWorkToAuthors(context: WriteContext, inactiveIds: string[]): Promise<void> {
     const employeeIds = new Set(inactiveIds);
     const routes = await this.lockWaitingRoutes(context, employeeIds);

@@ -8,6 +8,7 @@ const notificationEventSchema = z
     "assigned",
     "taskCompleted",
     "taskRejected",
+    "taskAborted",
     "assignmentForwarded",
     "assignmentWithdrawn",
     "versionConflict",

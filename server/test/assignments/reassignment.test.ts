@@ -7,6 +7,7 @@ import {
   createUsers,
   decideTask,
   getOpenAssignment,
+  pullNotifications,
   pullTask,
   startTask,
 } from "../tasks/task-actions.js";
@@ -81,16 +82,46 @@ it("refuses an inactive successor", async () => {
 
 it("returns the step of an employee whom the back end deactivates to the author", async () => {
   const [author, performer] = await createUsers(gateway, 2);
+  const taskId = await startTask(author, [performer], { kind: "review" });
+
+  await deactivateEmployees(performer);
+
+  expect(await getOpenAssignment(author, taskId)).toMatchObject({ kind: "review" });
+});
+
+it.each(["approval", "sign"])(
+  "aborts a task of kind %s whose performer is deactivated",
+  async (kind) => {
+    const [author, performer] = await createUsers(gateway, 2);
+    const taskId = await startTask(author, [performer], { kind });
+
+    await deactivateEmployees(performer);
+
+    expect(await pullTask(author, taskId)).toMatchObject({ state: "aborted" });
+  },
+);
+
+it("tells the author that a deactivation aborted the task", async () => {
+  const [author, performer] = await createUsers(gateway, 2);
   const taskId = await startTask(author, [performer]);
 
   await deactivateEmployees(performer);
 
-  expect(await getOpenAssignment(author, taskId)).toMatchObject({ kind: "approval" });
+  expect(await pullNotifications(author)).toMatchObject([{ event: "taskAborted", refId: taskId }]);
+});
+
+it("aborts an approval whose author is the successor", async () => {
+  const [author, performer] = await createUsers(gateway, 2);
+  const taskId = await startTask(author, [performer]);
+
+  await reassignWork(performer, author);
+
+  expect(await pullTask(author, taskId)).toMatchObject({ state: "aborted" });
 });
 
 it("aborts the task when its author is deactivated too", async () => {
   const [author, performer, colleague] = await createUsers(gateway, 3);
-  const taskId = await startTask(author, [performer, colleague]);
+  const taskId = await startTask(author, [performer, colleague], { kind: "review" });
 
   await deactivateEmployees(author, performer);
 

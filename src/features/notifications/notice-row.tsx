@@ -26,6 +26,7 @@ const EVENT_TILES: Record<Notification["event"], { icon: IconSource; tone: Tone 
   assigned: { icon: InboxIcon, tone: "neutral" },
   taskCompleted: { icon: Tick02Icon, tone: "success" },
   taskRejected: { icon: Cancel01Icon, tone: "danger" },
+  taskAborted: { icon: UnavailableIcon, tone: "warning" },
   assignmentForwarded: { icon: ArrowTurnForwardIcon, tone: "info" },
   assignmentWithdrawn: { icon: UnavailableIcon, tone: "neutral" },
   versionConflict: { icon: Copy01Icon, tone: "warning" },

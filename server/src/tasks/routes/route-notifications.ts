@@ -48,8 +48,9 @@ export function listRouteNotifications(transition: RouteTransition): NewNotifica
       case "taskCompleted":
       case "taskRejected":
         return [{ ...toAuthor, event: event.type }];
-      case "taskStarted":
       case "taskAborted":
+        return transition.actorId === task.authorId ? [] : [{ ...toAuthor, event: "taskAborted" }];
+      case "taskStarted":
         return [];
     }
   });

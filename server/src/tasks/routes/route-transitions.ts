@@ -38,13 +38,20 @@ export function abortRoute(route: TaskRoute, actorId: string | null, now: Date):
   return builder;
 }
 
-/** Gives the open assignments and the unreached steps of `employeeIds` to `successorId`. */
+/**
+ * Gives the open assignments and the unreached steps of `employeeIds` to `successorId`. An author
+ * never inherits an approval or a signature of their own task, which is aborted instead.
+ */
 export function reassignRoute(
   route: TaskRoute,
   employeeIds: ReadonlySet<string>,
   successorId: string,
   now: Date,
 ): RouteTransition {
+  const { kind, authorId } = route.task;
+  if (successorId === authorId && (kind === "approval" || kind === "sign")) {
+    return abortRoute(route, null, now);
+  }
   const builder = new RouteBuilder(route, null, now);
   const nextStepIndex = getNextStepIndex(route);
   builder.route.task.performerIds = route.task.performerIds.map((performerId, stepIndex) =>

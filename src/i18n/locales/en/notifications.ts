@@ -4,6 +4,7 @@ export const notifications = {
     assigned: "New assignment",
     taskCompleted: "Task completed",
     taskRejected: "Task rejected",
+    taskAborted: "Task aborted: a performer is unavailable",
     assignmentForwarded: "Assignment forwarded",
     assignmentWithdrawn: "Assignment withdrawn",
     versionConflict: "Your edit was saved as an extra version",

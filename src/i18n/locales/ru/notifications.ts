@@ -7,6 +7,7 @@ export const notifications: Translation<typeof english> = {
     assigned: "Новое задание",
     taskCompleted: "Задача выполнена",
     taskRejected: "Задача отклонена",
+    taskAborted: "Задача прекращена: исполнитель недоступен",
     assignmentForwarded: "Задание переадресовано",
     assignmentWithdrawn: "Задание отозвано",
     versionConflict: "Ваша правка сохранена отдельной версией",
