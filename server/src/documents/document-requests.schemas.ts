@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { outboxItemShape } from "../outbox/outbox-item.schemas.js";
+import { newRowIdSchema, outboxItemShape } from "../outbox/outbox-item.schemas.js";
 import { dateTimeSchema, idSchema, sha256Schema } from "../validation/common.schemas.js";
 import { LIMITS } from "../validation/limits.js";
 import { createTextSchema, createVerbatimTextSchema } from "../validation/text.schemas.js";
@@ -34,13 +34,14 @@ export type FieldChange = z.infer<typeof fieldChangeSchema>;
 export const createDocumentRequestSchema = z
   .object({
     ...outboxItemShape,
+    entityId: newRowIdSchema,
     entity: z.literal("document"),
     op: z.literal("create"),
     payload: z.object({
       typeId: idSchema,
       name: createTextSchema(LIMITS.documentNameLength).min(1),
       fields: z.record(fieldKeySchema, fieldValueSchema),
-      versionId: idSchema,
+      versionId: newRowIdSchema,
       version: newVersionSchema,
     }),
   })
@@ -70,6 +71,7 @@ export type DeleteDocumentRequest = z.infer<typeof deleteDocumentRequestSchema>;
 export const createVersionRequestSchema = z
   .object({
     ...outboxItemShape,
+    entityId: newRowIdSchema,
     entity: z.literal("documentVersion"),
     op: z.literal("create"),
     payload: z.object({

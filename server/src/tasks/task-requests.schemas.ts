@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { reviewedDocumentsSchema } from "../documents/document-requests.schemas.js";
-import { outboxItemShape } from "../outbox/outbox-item.schemas.js";
+import { newRowIdSchema, outboxItemShape } from "../outbox/outbox-item.schemas.js";
 import { dateTimeSchema, idSchema } from "../validation/common.schemas.js";
 import { LIMITS } from "../validation/limits.js";
 import { createTextSchema } from "../validation/text.schemas.js";
@@ -39,6 +39,7 @@ export const readAssignmentRequestSchema = z
 export const createTaskRequestSchema = z
   .object({
     ...outboxItemShape,
+    entityId: newRowIdSchema,
     entity: z.literal("task"),
     op: z.literal("create"),
     payload: z.object({

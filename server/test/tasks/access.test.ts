@@ -78,3 +78,11 @@ it("creates one task from a repeated item", async () => {
 
   expect((await performer.pullAll()).changes.assignments).toHaveLength(1);
 });
+
+it("refuses a task id that the back end could use later", async () => {
+  const author = await gateway.createUser();
+
+  const response = await author.sendItem({ ...buildTaskItem([author]), entityId: "task-1042" });
+
+  expect(response.body).toMatchObject({ status: 400, details: { field: "entityId" } });
+});
