@@ -1,11 +1,12 @@
 import path from "node:path";
 
 import { Injectable } from "@nestjs/common";
-import { and, inArray } from "drizzle-orm";
+import { and, eq, gt, inArray, sql } from "drizzle-orm";
 import type { Request, Response } from "express";
 
 import type { Actor } from "../audit/actor.js";
 import { AuditService } from "../audit/audit.service.js";
+import { auditEvents } from "../audit/audit.tables.js";
 import { Database } from "../database/database.js";
 import { isReadableBy } from "../documents/access/read-access.js";
 import { documents } from "../documents/documents.tables.js";
@@ -46,7 +47,8 @@ export class DownloadsService {
       .limit(1);
     if (!document) throw new ProblemError("not_found", `File ${storageKey} was not found`);
 
-    if (!isContinuation(request)) {
+    const isAudited = isContinuation(request) && (await this.hasRecentAuditEvent(download));
+    if (!isAudited) {
       await this.auditService.recordEvent(this.database, {
         ...actor,
         action: "file.download",
@@ -57,9 +59,19 @@ export class DownloadsService {
     }
     await streamFile(this.fileStore.getFilePath(storageKey), response);
   }
+
+  /** A download in several ranges is audited once, whichever range comes first. */
+  private async hasRecentAuditEvent({ storageKey, actor }: Download): Promise<boolean> {
+    const isSameDownload = and(
+      gt(auditEvents.occurredAt, sql`now() - interval '10 minutes'`),
+      sql`${auditEvents.actorId} = ${actor.actorId}`,
+      eq(auditEvents.action, "file.download"),
+      eq(auditEvents.details, { storageKey }),
+    );
+    return (await this.database.$count(auditEvents, isSameDownload)) > 0;
+  }
 }
 
-/** A download in several ranges is audited once, at the range that starts the file. */
 function isContinuation(request: Request): boolean {
   return /^bytes=[1-9]\d*-\d*$/.test(request.headers.range ?? "");
 }

@@ -131,6 +131,14 @@ describe("GET /files", () => {
     expect((await author.request("get", filePath).set("Range", "bytes=10-")).status).toBe(416);
   });
 
+  it("audits a download that skips the first byte", async () => {
+    const { id, filePath } = await createDownload("klmnopqrst");
+
+    await author.request("get", filePath).set("Range", "bytes=1-");
+
+    expect(await gateway.database.$count(auditEvents, eq(auditEvents.targetId, id))).toBe(1);
+  });
+
   it("audits a download in several ranges once", async () => {
     const { id, filePath } = await createDownload("abcdefghij");
 
