@@ -82,16 +82,10 @@ export class EmployeesService implements OnModuleInit {
     });
   }
 
-  /** `active: false` deactivates. `runFirst` shares the transaction, for reassigning open work. */
-  updateEmployee(
-    id: string,
-    fields: Partial<EmployeeFields>,
-    actor: Actor,
-    runFirst?: (context: WriteContext) => Promise<unknown>,
-  ): Promise<void> {
+  /** `active: false` deactivates. */
+  updateEmployee(id: string, fields: Partial<EmployeeFields>, actor: Actor): Promise<void> {
     return this.runExclusively(async (context) => {
       const profile = await selectProfile(context.transaction, id);
-      await runFirst?.(context);
       await this.writer.writeEmployees(context, [{ ...profile, ...fields }], actor, {
         issuesPasswords: false,
       });

@@ -8,12 +8,7 @@ import { Injectable } from "@nestjs/common";
 import { Configuration } from "../config/configuration.js";
 import type { Executor } from "../database/database.js";
 import { ProblemError } from "../problems/problem-error.js";
-import {
-  type ByteSource,
-  mapStorageError,
-  syncDirectory,
-  writeHashedFile,
-} from "./file-writing.js";
+import { type ByteSource, syncDirectory, writeHashedFile } from "./file-writing.js";
 import type { StoredFile } from "./files.schemas.js";
 import { pendingFiles } from "./files.tables.js";
 
@@ -61,7 +56,7 @@ export class FileStore {
       return file;
     } catch (error) {
       await rm(temporaryPath, { force: true });
-      throw mapStorageError(error);
+      throw error;
     }
   }
 

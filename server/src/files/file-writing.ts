@@ -1,12 +1,9 @@
 import { createHash } from "node:crypto";
 import { open } from "node:fs/promises";
 
-import { ProblemError } from "../problems/problem-error.js";
 import type { StoredFile } from "./files.schemas.js";
 
 export type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
-
-const STORAGE_FULL_CODES = new Set<unknown>(["ENOSPC", "EDQUOT"]);
 
 export function createStoredFile(hashSha256: string, sizeBytes: number): StoredFile {
   return { storageKey: hashSha256, hashSha256, sizeBytes };
@@ -38,12 +35,4 @@ export async function syncDirectory(directoryPath: string): Promise<void> {
   } finally {
     await handle.close();
   }
-}
-
-export function mapStorageError(error: unknown): unknown {
-  const isStorageFull =
-    error instanceof Error && "code" in error && STORAGE_FULL_CODES.has(error.code);
-  return isStorageFull
-    ? new ProblemError("storage_full", "No space is left in FILE_DIRECTORY")
-    : error;
 }

@@ -1,10 +1,11 @@
-import { Injectable, Logger } from "@nestjs/common";
+import { Injectable } from "@nestjs/common";
 import { and, eq } from "drizzle-orm";
 
 import { isAnyOf } from "../database/array-parameters.js";
 import { Database, type Transaction } from "../database/database.js";
 import { FormalizedError } from "../formalized/formalized-error.js";
 import { readFormalizedView } from "../formalized/formalized-reader.js";
+import { ProblemError } from "../problems/problem-error.js";
 import { FileStore } from "./file-store.js";
 import type { ByteSource } from "./file-writing.js";
 import type { StoredFile } from "./files.schemas.js";
@@ -15,7 +16,6 @@ export const INTEGRATION_UPLOADER_ID = "@integration";
 
 @Injectable()
 export class UploadsService {
-  private readonly logger = new Logger(UploadsService.name);
   private previousParse: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -72,8 +72,13 @@ export class UploadsService {
       return Buffer.from(JSON.stringify(view));
     } catch (error) {
       if (!(error instanceof FormalizedError)) throw error;
-      this.logger.debug(`File ${storageKey} is not a formalised document: ${error.code}`);
-      return null;
+      if (error.code === "unknown_format") return null;
+      // As an ordinary file it would be editable, and signed without its structured view.
+      const isTooLarge = error.code === "limit_exceeded";
+      throw new ProblemError(
+        isTooLarge ? "formalized_too_large" : "formalized_unreadable",
+        error.message,
+      );
     }
   }
 }

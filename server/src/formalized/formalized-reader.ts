@@ -43,8 +43,12 @@ const EMPTY_VIEW: FormalizedView = {
   fields: [],
 };
 
-/** Reads an FNS or UBL file. Throws FormalizedError for any other or invalid input. */
+/**
+ * Reads an FNS or UBL file. Throws FormalizedError for any other or invalid input; its code is
+ * `unknown_format` unless the root element was recognised.
+ */
 export async function readFormalizedView(source: Readable): Promise<FormalizedView> {
+  let isRecognized = false;
   let lineCount = 0;
   const root = await parseXml(source, {
     skippedNames: SKIPPED_NAMES,
@@ -53,9 +57,13 @@ export async function readFormalizedView(source: Readable): Promise<FormalizedVi
         const message = `Root element <${element.name}> is not an FNS file or a UBL invoice or credit note`;
         throw new FormalizedError("unknown_format", message);
       }
+      isRecognized = true;
       if (LINE_NAMES.has(element.name)) lineCount += 1;
       assertWithinLimit("lineCount", lineCount);
     },
+  }).catch((error: unknown) => {
+    if (isRecognized || !(error instanceof FormalizedError)) throw error;
+    throw new FormalizedError("unknown_format", error.message);
   });
   const content = isFnsRoot(root) ? readFnsDocument(root) : readUblDocument(root);
   const fields = listFields(root, content.kind === "fieldTree" ? new Set() : LINE_NAMES);

@@ -35,6 +35,7 @@ export async function parseXml(source: Readable, options: ParserOptions): Promis
   const parser = new SaxesParser({ xmlns: true });
   const ancestors: XmlElement[] = [];
   const roots: XmlElement[] = [];
+  let hasDoctype = false;
   let skippedDepth = 0;
   let elementCount = 0;
   let attributeCount = 0;
@@ -51,8 +52,9 @@ export async function parseXml(source: Readable, options: ParserOptions): Promis
   }
 
   parser.on("error", (error) => throwMalformedXml(error.message));
+  // The refusal waits for the root element, so that the caller learns the vocabulary first.
   parser.on("doctype", () => {
-    throw new FormalizedError("dtd_forbidden", "XML with a DTD is not accepted");
+    hasDoctype = true;
   });
   parser.on("text", appendText);
   parser.on("cdata", appendText);
@@ -73,6 +75,7 @@ export async function parseXml(source: Readable, options: ParserOptions): Promis
     assertWithinLimit("elementCount", elementCount);
     const element = createElement(tag);
     options.validateElement(element, ancestors.length);
+    if (hasDoctype) throw new FormalizedError("dtd_forbidden", "XML with a DTD is not accepted");
     (ancestors.at(-1)?.children ?? roots).push(element);
     ancestors.push(element);
   });
@@ -90,8 +93,9 @@ export async function parseXml(source: Readable, options: ParserOptions): Promis
   try {
     const chunks: AsyncIterable<string> = source.pipe(decoder);
     for await (const chunk of chunks) {
-      if (chunk.includes(REPLACEMENT_CHARACTER)) throwMalformedXml("invalid byte sequence");
-      parser.write(chunk);
+      const [validText] = chunk.split(REPLACEMENT_CHARACTER, 1);
+      parser.write(validText);
+      if (validText.length < chunk.length) throwMalformedXml("invalid byte sequence");
     }
   } finally {
     source.destroy();

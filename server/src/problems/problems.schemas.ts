@@ -28,6 +28,8 @@ export const STATUS_BY_PROBLEM_CODE = {
   document_read_only: 422,
   file_missing: 422,
   hash_mismatch: 422,
+  formalized_unreadable: 422,
+  formalized_too_large: 422,
   invalid_field_value: 422,
   invalid_licence: 422,
   signature_required: 422,

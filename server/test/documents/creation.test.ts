@@ -7,6 +7,7 @@ import {
   sendChanges,
   sendDeletion,
   sendDocument,
+  sendFile,
   sendVersion,
   uploadVersion,
 } from "./document-fixture.js";
@@ -97,11 +98,25 @@ describe("a formalised document", () => {
     );
   });
 
-  it("is an ordinary file when its XML is unreadable", async () => {
-    const document = await createDocument(author, xml.slice(0, -20));
+  it.each([
+    ["is truncated", xml.slice(0, -20), "formalized_unreadable"],
+    ["has a DTD", xml.replace("<Файл", "<!DOCTYPE Файл><Файл"), "formalized_unreadable"],
+    ["has an invalid character", xml.replace("</Файл>", "\uFFFD</Файл>"), "formalized_unreadable"],
+    ["is too deep", xml.replace("</Файл>", "<a>".repeat(64)), "formalized_too_large"],
+  ])("is refused when its XML %s", async (_description, content, code) => {
+    const response = await sendFile(author, "version", content);
 
-    expect(document).toMatchObject({ isFormalized: false, versions: [{ formalizedView: null }] });
+    expect(response.body).toMatchObject({ status: 422, code });
   });
+
+  it.each(["<!DOCTYPE html><html><br></html>", "<Invoice>", "<"])(
+    "is not recognised in %s",
+    async (content) => {
+      const document = await createDocument(author, content);
+
+      expect(document).toMatchObject({ isFormalized: false, versions: [{ formalizedView: null }] });
+    },
+  );
 });
 
 describe("deleting a document", () => {
@@ -127,4 +142,10 @@ describe("deleting a document", () => {
 
     expect((await sendDeletion(author, id)).body.code).toBe("no_rights");
   });
+});
+
+it("refuses a document id that the back end could use later", async () => {
+  const response = await sendDocument(author, await uploadVersion(author), "contract-1042");
+
+  expect(response.body).toMatchObject({ status: 400, details: { field: "entityId" } });
 });

@@ -11,6 +11,9 @@ export const errors = {
   field_conflict: "Someone else changed the same field",
   file_missing: "The file did not reach the server",
   file_too_large: "The file is larger than 50 MB",
+  formalized_too_large:
+    "The formalised document is over a limit, such as 20,000 lines or 64 levels",
+  formalized_unreadable: "The formalised document’s XML cannot be read. Export it again",
   gateway_unreachable: "Server unreachable",
   hash_mismatch: "The file was damaged in transfer",
   id_conflict: "The server already has another entry with this identifier",

@@ -14,6 +14,10 @@ export const errors: Translation<typeof english> = {
   field_conflict: "Это же поле изменил другой сотрудник",
   file_missing: "Файл не дошёл до сервера",
   file_too_large: "Файл больше 50 МБ",
+  formalized_too_large:
+    "Формализованный документ превышает предел, например 20 000 строк или 64 уровня",
+  formalized_unreadable:
+    "Не удалось прочитать XML формализованного документа. Выгрузите его заново",
   gateway_unreachable: "Сервер недоступен",
   hash_mismatch: "Файл повредился при передаче",
   id_conflict: "На сервере уже есть другая запись с таким идентификатором",
