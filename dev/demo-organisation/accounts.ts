@@ -9,6 +9,9 @@ function buildAccount(login: string): DemoAccount {
 /** The test logins: one employee works in English and one in Russian. */
 export const DEMO_ACCOUNTS = { en: buildAccount("a.belova"), ru: buildAccount("i.semenov") };
 
+/** The test login for the console. */
+export const DEMO_ADMINISTRATOR = { login: "admin", password: "paraph-demo" };
+
 /** Each shares routes with the account of the same language, to try them from both sides. */
 export const COLLEAGUE_ACCOUNTS = {
   en: buildAccount("m.kuznetsova"),

@@ -3,11 +3,16 @@ import { existsSync } from "node:fs";
 import { mkdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { DEMO_ORGANISATION_NAME } from "../demo-organisation/accounts";
+import { DEMO_ADMINISTRATOR, DEMO_ORGANISATION_NAME } from "../demo-organisation/accounts";
 import { loadDemoOrganisation } from "../demo-organisation/load-demo-organisation";
 import { DEV_DIRECTORY } from "../project-paths";
 import { DATABASE_URL, dropDatabase, ensureDatabase, getDatabaseName } from "./database";
-import { createApiKey, createGatewayAdmin, installLicence } from "./gateway-admin";
+import {
+  createApiKey,
+  createGatewayAdmin,
+  ensureAdministrator,
+  installLicence,
+} from "./gateway-admin";
 import { runGatewayCommand, startGatewayProcess } from "./gateway-process";
 
 const databaseName = getDatabaseName(DATABASE_URL);
@@ -37,6 +42,7 @@ export async function startDevelopmentGateway(port: number): Promise<ChildProces
   if (!existsSync(markerPath)) {
     console.log("Loading the demo organisation…");
     await installLicence(settings, { organisationName: DEMO_ORGANISATION_NAME });
+    await ensureAdministrator(settings, DEMO_ADMINISTRATOR);
     await loadDemoOrganisation(createGatewayAdmin(settings, await createApiKey(settings)));
     await writeFile(markerPath, "");
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -59,6 +59,26 @@ export async function installLicence(
       `--output=${licencePath}`,
     ]);
     await runGatewayCommand(settings, ["licence:install", licencePath]);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+/** Creates the administrator, or replaces the password of an existing one. */
+export async function ensureAdministrator(
+  settings: GatewaySettings,
+  { login, password }: { login: string; password: string },
+): Promise<void> {
+  const directory = await mkdtemp(path.join(tmpdir(), "paraph-administrator-"));
+  const passwordPath = path.join(directory, "password");
+  try {
+    await writeFile(passwordPath, password);
+    await runGatewayCommand(settings, [
+      "admin:create",
+      login,
+      `--password-file=${passwordPath}`,
+      "--reset",
+    ]);
   } finally {
     await rm(directory, { recursive: true });
   }

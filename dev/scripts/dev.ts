@@ -1,6 +1,10 @@
 import { parseArgs } from "node:util";
 
-import { COLLEAGUE_ACCOUNTS, DEMO_ACCOUNTS } from "../demo-organisation/accounts";
+import {
+  COLLEAGUE_ACCOUNTS,
+  DEMO_ACCOUNTS,
+  DEMO_ADMINISTRATOR,
+} from "../demo-organisation/accounts";
 import { deleteDevelopmentData, startDevelopmentGateway } from "../gateway/development-gateway";
 import { exitWithAnyProcess, formatAddresses, readPorts, startAppServers } from "./app-servers";
 import { runScript } from "./run-script";
@@ -18,6 +22,8 @@ runScript(async () => {
   Login in English   ${en.login} / ${en.password}
   Login in Russian   ${ru.login} / ${ru.password}
   Their colleagues   ${COLLEAGUE_ACCOUNTS.en.login}, ${COLLEAGUE_ACCOUNTS.ru.login} (same password)
+  Console            http://localhost:${ports.gateway}/console
+  Console login      ${DEMO_ADMINISTRATOR.login} / ${DEMO_ADMINISTRATOR.password}
 
 Paraph is running. Ctrl-C stops it.`);
 });

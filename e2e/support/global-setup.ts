@@ -3,8 +3,9 @@ import path from "node:path";
 
 import sirv from "sirv";
 
-import { DEMO_ORGANISATION_NAME } from "../../dev/demo-organisation/accounts";
+import { DEMO_ADMINISTRATOR, DEMO_ORGANISATION_NAME } from "../../dev/demo-organisation/accounts";
 import { loadDemoOrganisation } from "../../dev/demo-organisation/load-demo-organisation";
+import { ensureAdministrator } from "../../dev/gateway/gateway-admin";
 import { createExpoCommand } from "../../dev/processes/expo";
 import { runNode } from "../../dev/processes/node-process";
 import { closeServer, listenOnPort } from "../../dev/processes/ports";
@@ -39,6 +40,7 @@ export default async function startServers() {
   }
 
   try {
+    await ensureAdministrator(gateway.settings, DEMO_ADMINISTRATOR);
     await loadDemoOrganisation(gateway);
   } catch (error) {
     await stopServers();

@@ -1,3 +1,15 @@
+CREATE TABLE "administrator_sessions" (
+	"token_hash" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"login" text COLLATE "C" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "administrators" (
+	"login" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"password_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "api_keys" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -186,6 +198,18 @@ CREATE TABLE "pending_files" (
 	"stored_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"file_name" text NOT NULL,
+	"directory_name" text,
+	"preview" json NOT NULL,
+	"employee_rows" json,
+	"record_rows" json,
+	"pending_passwords" json,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"applied_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"employee_id" text COLLATE "C" NOT NULL,
 	"id" text COLLATE "C" NOT NULL,
@@ -280,6 +304,7 @@ CREATE TABLE "tasks" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "administrator_sessions" ADD CONSTRAINT "administrator_sessions_login_administrators_login_fk" FOREIGN KEY ("login") REFERENCES "public"."administrators"("login") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_performer_id_employees_id_fk" FOREIGN KEY ("performer_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -313,6 +338,7 @@ CREATE INDEX "documents_author_id_index" ON "documents" USING btree ("author_id"
 CREATE INDEX "documents_search_number_index" ON "documents" USING btree ("search_number");--> statement-breakpoint
 CREATE INDEX "documents_shared_recency_index" ON "documents" USING btree ("updated_at") WHERE is_organisation_wide and not deleted;--> statement-breakpoint
 CREATE INDEX "documents_shared_substring_index" ON "documents" USING gin ((string_to_array(translate(search_text, 'abekmhopctyx', 'авекмнорстух') || ' ' || search_number, null) || string_to_array(regexp_replace(translate(search_text, 'abekmhopctyx', 'авекмнорстух') || ' ' || search_number, '(..)', '\1 ', 'g'), ' ') || string_to_array(regexp_replace(substr(translate(search_text, 'abekmhopctyx', 'авекмнорстух') || ' ' || search_number, 2), '(..)', '\1 ', 'g'), ' '))) WHERE is_organisation_wide;--> statement-breakpoint
+CREATE INDEX "employees_name_id_index" ON "employees" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "feed_entries_revision_index" ON "feed_entries" USING btree ("feed_id","revision");--> statement-breakpoint
 CREATE INDEX "feed_entries_tombstone_index" ON "feed_entries" USING btree ("changed_at") WHERE "feed_entries"."is_deletion";--> statement-breakpoint
 CREATE INDEX "file_uploads_uploaded_at_index" ON "file_uploads" USING btree ("uploaded_at");--> statement-breakpoint

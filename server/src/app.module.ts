@@ -1,5 +1,6 @@
 import { Module } from "@nestjs/common";
 
+import { AdministratorsModule } from "./administrators/administrators.module.js";
 import { ApiKeysModule } from "./api-keys/api-keys.module.js";
 import { AssignmentsModule } from "./assignments/assignments.module.js";
 import { AuditModule } from "./audit/audit.module.js";
@@ -51,6 +52,7 @@ import { VersionModule } from "./version/version.module.js";
     AssignmentsModule,
     CertificatesModule,
     SignaturesModule,
+    AdministratorsModule,
   ],
 })
 export class AppModule {}

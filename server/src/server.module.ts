@@ -7,6 +7,7 @@ import { ApiKeysModule } from "./api-keys/api-keys.module.js";
 import { AppModule } from "./app.module.js";
 import { AccessGuard } from "./auth/access.guard.js";
 import { Configuration } from "./config/configuration.js";
+import { ConsoleModule } from "./console/console.module.js";
 import { EventsModule } from "./events/events.module.js";
 import { HealthModule } from "./health/health.module.js";
 import { createLoggerOptions } from "./http/logger-options.js";
@@ -17,6 +18,7 @@ import { MetricsModule } from "./metrics/metrics.module.js";
   imports: [
     AppModule,
     ApiKeysModule,
+    ConsoleModule,
     EventsModule,
     HealthModule,
     MetricsModule,

@@ -14,8 +14,8 @@ const SHEET_STYLES = `
 
 /** Draws the pictures in `directory` side by side into `<directory>-<sheet number>.png`. */
 async function writeContactSheets(page: Page, directory: string) {
-  const isTablet = path.basename(directory) === "tablet";
-  const [imageWidth, imagesPerSheet] = isTablet ? [1000, 4] : [390, 10];
+  const isWide = /(tablet|console[\\/](en-light|ru-dark))$/.test(directory);
+  const [imageWidth, imagesPerSheet] = isWide ? [1000, 4] : [390, 10];
   const images = readdirSync(directory).map((fileName) => ({
     name: path.parse(fileName).name,
     base64: readFileSync(path.join(directory, fileName), "base64"),

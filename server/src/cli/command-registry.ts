@@ -3,6 +3,9 @@ import type { Command } from "commander";
 /** Only the command that is run gets imported, which keeps start-up short. */
 export const COMMAND_LOADERS: Record<string, () => Promise<{ command: Command }>> = {
   migrate: () => import("../database/commands/migrate.command.js"),
+  "admin:create": () => import("../administrators/commands/admin-create.command.js"),
+  "admin:delete": () => import("../administrators/commands/admin-delete.command.js"),
+  "employees:import": () => import("../imports/commands/employees-import.command.js"),
   "licence:issue": () => import("../licences/commands/licence-issue.command.js"),
   "licence:install": () => import("../licences/commands/licence-install.command.js"),
   "device:list": () => import("../devices/commands/device-list.command.js"),

@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, getTableColumns, sql } from "drizzle-orm";
+import { and, count, desc, eq, exists, getTableColumns, type SQL, sql } from "drizzle-orm";
 
 import type { Executor } from "../database/database.js";
 import { employees } from "../employees/employees.tables.js";
@@ -15,6 +15,8 @@ export interface DeviceSummary extends DeviceRow {
 export interface DeviceFilter {
   employeeId?: string;
   login?: string;
+  /** May refer to the tables `devices` and `employees`. */
+  condition?: SQL;
   limit?: number;
   offset?: number;
 }
@@ -36,6 +38,7 @@ export function selectDevices(executor: Executor, filter: DeviceFilter): Promise
     .innerJoin(employees, eq(employees.id, devices.employeeId))
     .where(
       and(
+        filter.condition,
         filter.employeeId === undefined ? undefined : eq(employees.id, filter.employeeId),
         filter.login === undefined ? undefined : eq(employees.login, filter.login),
       ),
@@ -43,4 +46,16 @@ export function selectDevices(executor: Executor, filter: DeviceFilter): Promise
     .orderBy(desc(devices.createdAt), devices.id)
     .limit(filter.limit ?? Number.MAX_SAFE_INTEGER)
     .offset(filter.offset ?? 0);
+}
+
+export async function countDevices(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<number> {
+  const [{ deviceCount }] = await executor
+    .select({ deviceCount: count() })
+    .from(devices)
+    .innerJoin(employees, eq(employees.id, devices.employeeId))
+    .where(condition);
+  return deviceCount;
 }

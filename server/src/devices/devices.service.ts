@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import { and, eq } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 
 import type { Actor } from "../audit/actor.js";
 import { AuditService } from "../audit/audit.service.js";
@@ -10,7 +10,12 @@ import { LicencesService } from "../licences/licences.service.js";
 import { ProblemError } from "../problems/problem-error.js";
 import { SessionsService } from "../sessions/sessions.service.js";
 import { sessions } from "../sessions/sessions.tables.js";
-import { selectDevices, type DeviceFilter, type DeviceSummary } from "./device-queries.js";
+import {
+  countDevices,
+  selectDevices,
+  type DeviceFilter,
+  type DeviceSummary,
+} from "./device-queries.js";
 import { devices, type DeviceRow } from "./devices.tables.js";
 
 type WipeHandler = (context: WriteContext, deviceId: string) => Promise<void>;
@@ -38,6 +43,10 @@ export class DevicesService {
 
   listDevices(filter: DeviceFilter = {}): Promise<DeviceSummary[]> {
     return selectDevices(this.database, filter);
+  }
+
+  countDevices(condition: SQL | undefined): Promise<number> {
+    return countDevices(this.database, condition);
   }
 
   async hasProviderLicence(executor: Executor, deviceId: string): Promise<boolean> {

@@ -41,6 +41,10 @@ export class DirectoryQueriesService implements OnModuleInit {
       .orderBy(directoryName);
   }
 
+  async listDirectoryNames(): Promise<string[]> {
+    return (await this.listDirectories()).map((directory) => directory.directoryName);
+  }
+
   /** Matches records whose title or field values contain every word of `filter.query`. */
   async searchRecords(filter: RecordFilter): Promise<RecordPage> {
     const condition = and(

@@ -5,16 +5,18 @@ import { LIMITS } from "../validation/limits.js";
 import { createTextSchema } from "../validation/text.schemas.js";
 
 const MAX_NAME_LENGTH = 255;
-const MAX_FIELD_COUNT = 100;
+export const MAX_FIELD_COUNT = 100;
+const MAX_BATCH_SIZE = 200_000;
 
-const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
+export const recordNameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
+export const recordValueSchema = createTextSchema(LIMITS.fieldValueLength);
 
 export const recordInputSchema = z.object({
   id: idSchema,
-  directoryName: nameSchema,
-  title: nameSchema,
+  directoryName: recordNameSchema,
+  title: recordNameSchema,
   fields: z
-    .record(nameSchema, createTextSchema(LIMITS.fieldValueLength))
+    .record(recordNameSchema, recordValueSchema)
     .refine(
       (fields) => Object.keys(fields).length <= MAX_FIELD_COUNT,
       `must not exceed ${MAX_FIELD_COUNT} fields`,
@@ -23,7 +25,7 @@ export const recordInputSchema = z.object({
 });
 
 export const recordBatchSchema = z.object({
-  records: z.array(recordInputSchema),
-  deletedIds: z.array(idSchema).default([]),
+  records: z.array(recordInputSchema).max(MAX_BATCH_SIZE),
+  deletedIds: z.array(idSchema).max(MAX_BATCH_SIZE).default([]),
 });
 export type RecordBatch = z.infer<typeof recordBatchSchema>;

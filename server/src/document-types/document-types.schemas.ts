@@ -3,10 +3,10 @@ import { z } from "zod";
 import { idSchema } from "../validation/common.schemas.js";
 import { createTextSchema } from "../validation/text.schemas.js";
 
-const MAX_FIELD_COUNT = 100;
+export const MAX_FIELD_COUNT = 100;
 const MAX_BATCH_SIZE = 1000;
 
-const fieldDefinitionSchema = z
+export const fieldDefinitionSchema = z
   .object({
     key: createTextSchema(100)
       .min(1)

@@ -5,6 +5,8 @@ import { dateTimeSchema, idSchema, sha256Schema } from "../validation/common.sch
 import { LIMITS } from "../validation/limits.js";
 import { createTextSchema, createVerbatimTextSchema } from "../validation/text.schemas.js";
 
+const MAX_CHANGE_COUNT = 1000;
+
 export const fieldKeySchema = createVerbatimTextSchema(100).min(1);
 // Verbatim, because the device computes fieldsHash over the values that it sent.
 export const fieldValueSchema = createVerbatimTextSchema(LIMITS.fieldValueLength);
@@ -53,7 +55,7 @@ export const editDocumentFieldsRequestSchema = z
     ...outboxItemShape,
     entity: z.literal("document"),
     op: z.literal("update"),
-    payload: z.object({ changes: z.array(fieldChangeSchema) }),
+    payload: z.object({ changes: z.array(fieldChangeSchema).max(MAX_CHANGE_COUNT) }),
   })
   .meta({ id: "EditDocumentFieldsRequest" });
 export type EditDocumentFieldsRequest = z.infer<typeof editDocumentFieldsRequestSchema>;

@@ -1,9 +1,11 @@
+import { randomUUID } from "node:crypto";
+
 import { eq, or, sql } from "drizzle-orm";
 
 import { isAnyOf } from "../database/array-parameters.js";
 import type { Executor } from "../database/database.js";
 import { ProblemError } from "../problems/problem-error.js";
-import type { Employee, EmployeeInput } from "./employees.schemas.js";
+import type { Employee, EmployeeFields, EmployeeInput } from "./employees.schemas.js";
 import { employees, type EmployeeProfile } from "./employees.tables.js";
 
 const { id, login, name, department, position, active } = employees;
@@ -37,6 +39,21 @@ export function selectMatchingProfiles(
     .select(PROFILE_COLUMNS)
     .from(employees)
     .where(or(isAnyOf(id, ids), isAnyOf(login, logins)));
+}
+
+/** Gives each row the id of the stored employee with its login, or a new id. */
+export async function matchByLogin(
+  executor: Executor,
+  rows: readonly EmployeeFields[],
+): Promise<{ inputs: EmployeeInput[]; stored: EmployeeProfile[] }> {
+  const logins = rows.map((row) => row.login);
+  const stored = await executor
+    .select(PROFILE_COLUMNS)
+    .from(employees)
+    .where(isAnyOf(login, logins));
+  const idsByLogin = new Map(stored.map((profile) => [profile.login, profile.id]));
+  const inputs = rows.map((row) => ({ ...row, id: idsByLogin.get(row.login) ?? randomUUID() }));
+  return { inputs, stored };
 }
 
 /** A one-time password is stored for new rows only. */

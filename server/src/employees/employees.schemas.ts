@@ -35,6 +35,9 @@ export const employeeInputSchema = z.object({
 });
 export type EmployeeInput = z.infer<typeof employeeInputSchema>;
 
+export const employeeFieldsSchema = employeeInputSchema.omit({ id: true, initialPassword: true });
+export type EmployeeFields = z.infer<typeof employeeFieldsSchema>;
+
 const MAX_BATCH_ROW_COUNT = 200_000;
 
 export const employeeBatchSchema = z.object({

@@ -11,17 +11,15 @@ import type { WriteContext } from "../feed/write-context.js";
 import { SessionsService } from "../sessions/sessions.service.js";
 import { sessions } from "../sessions/sessions.tables.js";
 import { RowLoaderRegistry } from "../sync/row-loader-registry.js";
-import { selectEmployees, selectMatchingProfiles, selectProfile } from "./employee-queries.js";
+import { matchByLogin, selectEmployees, selectProfile } from "./employee-queries.js";
 import {
   EmployeeWriter,
   type EmployeesHandler,
   type IssuedPassword,
   type UpsertResult,
 } from "./employee-writer.js";
-import type { EmployeeInput } from "./employees.schemas.js";
+import type { EmployeeFields, EmployeeInput } from "./employees.schemas.js";
 import { hashInitialPasswords, writeInitialPasswords } from "./initial-passwords.js";
-
-export type EmployeeFields = Omit<EmployeeInput, "id" | "initialPassword">;
 
 @Injectable()
 export class EmployeesService implements OnModuleInit {
@@ -61,14 +59,19 @@ export class EmployeesService implements OnModuleInit {
     });
   }
 
-  /** Matches rows by login and gives each new employee a one-time password. */
-  importEmployees(rows: readonly EmployeeFields[], actor: Actor): Promise<UpsertResult> {
+  /** Matches rows by login and gives each new employee a one-time password. `runLast` shares the transaction. */
+  importEmployees(
+    rows: readonly EmployeeFields[],
+    actor: Actor,
+    runLast?: (context: WriteContext, result: UpsertResult) => Promise<void>,
+  ): Promise<UpsertResult> {
     return this.runExclusively(async (context) => {
-      const candidates = rows.map((row) => ({ ...row, id: randomUUID() }));
-      const stored = await selectMatchingProfiles(context.transaction, candidates);
-      const idsByLogin = new Map(stored.map(({ login, id }) => [login, id]));
-      const inputs = candidates.map((row) => ({ ...row, id: idsByLogin.get(row.login) ?? row.id }));
-      return this.writer.writeEmployees(context, inputs, actor, { issuesPasswords: true });
+      const { inputs } = await matchByLogin(context.transaction, rows);
+      const result = await this.writer.writeEmployees(context, inputs, actor, {
+        issuesPasswords: true,
+      });
+      await runLast?.(context, result);
+      return result;
     });
   }
 

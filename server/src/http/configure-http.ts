@@ -4,6 +4,7 @@ import { StandardSchemaValidationPipe, type NestApplicationOptions } from "@nest
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import { WsAdapter } from "@nestjs/platform-ws";
 import compression from "compression";
+import cookieParser from "cookie-parser";
 import type { NextFunction, Request, Response } from "express";
 import helmet from "helmet";
 import { Logger } from "nestjs-pino";
@@ -57,6 +58,7 @@ export function configureHttp(application: NestExpressApplication): void {
     compression({ filter: isCompressible, level: constants.Z_BEST_SPEED }),
     createBodyParser(application.get(ApiKeysService)),
   );
+  application.use("/console", cookieParser());
   application.useGlobalPipes(
     new StandardSchemaValidationPipe({ exceptionFactory: createValidationProblem }),
   );

@@ -8,7 +8,7 @@ const MAX_RECIPIENT_COUNT = 100_000;
 
 const noticeSchema = z.object({
   id: idSchema,
-  employeeIds: z.array(idSchema).min(1),
+  employeeIds: z.array(idSchema).min(1).max(MAX_RECIPIENT_COUNT),
   title: createTextSchema(LIMITS.taskSubjectLength).min(1),
   body: createTextSchema(LIMITS.commentLength).nullish(),
 });
@@ -16,6 +16,7 @@ const noticeSchema = z.object({
 export const noticeBatchSchema = z.object({
   notices: z
     .array(noticeSchema)
+    .max(MAX_RECIPIENT_COUNT)
     .refine(
       (notices) => notices.flatMap(({ employeeIds }) => employeeIds).length <= MAX_RECIPIENT_COUNT,
       `employeeIds must not exceed ${MAX_RECIPIENT_COUNT} in one batch`,

@@ -10,6 +10,9 @@ function hasUniqueIds(rows: { id: string }[]): boolean {
   return new Set(rows.map(({ id }) => id)).size === rows.length;
 }
 
+const MAX_VERSION_COUNT = 1000;
+const MAX_BATCH_SIZE = 50_000;
+
 const importedVersionSchema = z.object({
   id: idSchema,
   uploadId: idSchema.optional().describe("The id used in PUT files/{id}; by default the version's"),
@@ -34,6 +37,7 @@ const importedDocumentSchema = z.object({
   createdAt: dateTimeSchema.optional(),
   versions: z
     .array(importedVersionSchema)
+    .max(MAX_VERSION_COUNT)
     .default([])
     .describe("Unknown ids are appended in order"),
 });
@@ -42,6 +46,7 @@ export type ImportedDocument = z.infer<typeof importedDocumentSchema>;
 export const documentBatchSchema = z.object({
   documents: z
     .array(importedDocumentSchema)
+    .max(MAX_BATCH_SIZE)
     .refine(hasUniqueIds, "document ids must be unique")
     .refine(
       (documents) => hasUniqueIds(documents.flatMap(({ versions }) => versions)),

@@ -33,13 +33,14 @@ const importedTaskSchema = z.object({
   attachmentRefs: shape.attachmentRefs.default([]),
   createdAt: dateTimeSchema.optional(),
   results: z.array(importedResultSchema).max(MAX_RESULT_COUNT).default([]),
-  readByIds: z.array(idSchema).default([]),
+  readByIds: z.array(idSchema).max(MAX_RESULT_COUNT).default([]),
 });
 export type ImportedTask = z.infer<typeof importedTaskSchema>;
 
 export const taskBatchSchema = z.object({
   tasks: z
     .array(importedTaskSchema)
+    .max(MAX_BATCH_PERFORMER_COUNT)
     .refine(
       (tasks) =>
         tasks.flatMap(({ performerIds }) => performerIds).length <= MAX_BATCH_PERFORMER_COUNT,

@@ -1,0 +1,68 @@
+export const messages = {
+  search: { en: "Owner, login or thumbprint", ru: "Владелец, логин или отпечаток" },
+  issue: { en: "Issue a certificate", ru: "Выпустить сертификат" },
+  issueText: {
+    en: "The gateway holds this certificate’s key and signs for the employee when they ask it to. It is valid for a year. Employees enrol device certificates themselves, in the app.",
+    ru: "Ключ этого сертификата хранит шлюз и подписывает им по запросу сотрудника. Срок действия — год. Сертификаты на устройствах сотрудники получают сами в приложении.",
+  },
+  employee: { en: "Employee’s login", ru: "Логин сотрудника" },
+  importTitle: { en: "Import an employee’s certificate", ru: "Импорт сертификата сотрудника" },
+  importText: {
+    en: "The certificate must come from an authority that this gateway trusts.",
+    ru: "Сертификат должен быть выдан удостоверяющим центром, которому доверяет шлюз.",
+  },
+  content: { en: "The file holds", ru: "Содержимое файла" },
+  withKey: { en: "A certificate and its key (PFX, P12)", ru: "Сертификат с ключом (PFX, P12)" },
+  withoutKey: { en: "Only a certificate (PEM, CER)", ru: "Только сертификат (PEM, CER)" },
+  filePassword: { en: "The file’s password, if any", ru: "Пароль файла, если есть" },
+  unreadable: {
+    en: "The file is refused. Check its content, purpose and password; a PFX file must be encrypted with AES-256",
+    ru: "Файл не принят. Проверьте содержимое, назначение и пароль; файл PFX должен быть зашифрован AES-256",
+  },
+  untrusted: {
+    en: "Its authority is not trusted. Import the authority’s certificate first",
+    ru: "Удостоверяющий центр не в списке доверенных. Сначала импортируйте его сертификат",
+  },
+  notValidNow: { en: "The certificate is not valid now", ru: "Сертификат сейчас недействителен" },
+  alreadyKnown: {
+    en: "This certificate is already registered",
+    ru: "Этот сертификат уже зарегистрирован",
+  },
+  authorities: { en: "Certificate authorities", ru: "Удостоверяющие центры" },
+  noAuthority: {
+    en: "Create an authority, or import yours, before employees can sign.",
+    ru: "Чтобы сотрудники могли подписывать, создайте удостоверяющий центр или импортируйте свой.",
+  },
+  create: { en: "Create", ru: "Создать" },
+  newAuthority: { en: "New certificate authority", ru: "Новый удостоверяющий центр" },
+  newAuthorityText: {
+    en: "It issues all new certificates and is valid for ten years. Earlier authorities stay trusted.",
+    ru: "Он будет выпускать все новые сертификаты и действует десять лет. Прежние центры останутся доверенными.",
+  },
+  importAuthority: { en: "Import an authority", ru: "Импорт удостоверяющего центра" },
+  importAuthorityText: {
+    en: "The gateway will trust this authority’s certificates. With its key, it also issues all new ones.",
+    ru: "Шлюз будет доверять сертификатам этого центра, а если в файле есть ключ — и выпускать им все новые.",
+  },
+  issuing: { en: "Issues certificates", ru: "Выпускает сертификаты" },
+  trusted: { en: "Trusted", ru: "Доверенный" },
+  download: { en: "Download", ru: "Скачать" },
+  validTo: { en: "Valid until", ru: "Действует до" },
+  key: { en: "Key", ru: "Ключ" },
+  server: { en: "On the gateway", ru: "На шлюзе" },
+  device: { en: "On a device", ru: "На устройстве" },
+  issuer: { en: "Issuer", ru: "Кем выдан" },
+  valid: { en: "Valid", ru: "Действует" },
+  expired: { en: "Expired", ru: "Истёк" },
+  notYetValid: { en: "Not valid yet", ru: "Ещё не действует" },
+  revokeTitle: { en: "Revoke the certificate?", ru: "Отозвать сертификат?" },
+  revokeText: {
+    en: "New signatures with it are refused, also those still queued on a device. Confirmed signatures stay valid. This cannot be undone.",
+    ru: "Новые подписи этим сертификатом не будут приниматься, включая те, что ждут отправки на устройстве. Подтверждённые подписи сохранят силу. Отменить это нельзя.",
+  },
+  emptyTitle: { en: "No employee certificates yet", ru: "Сертификатов сотрудников пока нет" },
+  emptyHint: {
+    en: "Issue one here, or assign a provider licence to a device so that its owner can enrol in the app.",
+    ru: "Выпустите сертификат здесь или назначьте устройству лицензию провайдера, чтобы владелец получил его в приложении.",
+  },
+};

@@ -1,0 +1,58 @@
+import { type EmployeeFields, employeeFieldsSchema } from "../employees/employees.schemas.js";
+import { describeIssue } from "../localization/validation-messages.js";
+import type { Encoding } from "./csv-reader.js";
+import { rowProblems } from "./import-problems.messages.js";
+import { type CellError, parseRows, quoteValue, type RowError } from "./row-parser.js";
+import type { Column } from "./table-header.js";
+import { readTable } from "./table-reader.js";
+
+const COLUMNS: Column[] = [
+  {
+    key: "login",
+    aliases: ["логин", "имяпользователя", "учётнаязапись", "учетнаязапись", "username"],
+    isRequired: true,
+  },
+  { key: "name", aliases: ["фио", "имя", "полноеимя", "сотрудник", "fullname"], isRequired: true },
+  { key: "department", aliases: ["подразделение", "отдел", "департамент"], isRequired: true },
+  { key: "position", aliases: ["должность", "jobtitle"], isRequired: false },
+  {
+    key: "active",
+    aliases: ["активен", "активна", "активный", "активность", "работает", "isactive"],
+    isRequired: false,
+  },
+];
+const TRUE_TEXT = /^(true|t|yes|y|1|1[.,]0+|active|истина|да|д|активен|активна|работает|\+)$/i;
+const FALSE_TEXT =
+  /^(false|f|no|n|0|0[.,]0+|inactive|ложь|нет|н|неактивен|неактивна|уволен|уволена)$/i;
+/** A line break followed by separators: a stray quotation mark has joined rows. */
+const MERGED_ROWS = /\n[^,;\t\n]*[,;\t].*[,;\t]/;
+
+export type EmployeeFile = { rows: EmployeeFields[]; errors: RowError[]; ignoredColumns: string[] };
+
+function parseEmployee(values: Map<string, string>): EmployeeFields | CellError[] {
+  const errors: CellError[] = [];
+  const fields: Record<string, string | boolean> = {};
+  for (const [key, value] of values) {
+    if (MERGED_ROWS.test(value)) errors.push({ key, message: rowProblems.mergedRows });
+    if (key !== "active") fields[key] = value.replaceAll(/\s+/g, " ");
+    else if (TRUE_TEXT.test(value) || FALSE_TEXT.test(value)) fields[key] = TRUE_TEXT.test(value);
+    else if (value !== "") errors.push({ key, message: quoteValue(rowProblems.notBoolean, value) });
+  }
+  const { data, error } = employeeFieldsSchema.safeParse(fields);
+  for (const issue of error?.issues ?? [])
+    errors.push({ key: String(issue.path[0]), message: describeIssue(issue) });
+  return data && errors.length === 0 ? data : errors;
+}
+
+export async function readEmployeeFile(file: Buffer, encoding: Encoding): Promise<EmployeeFile> {
+  const table = await readTable(file, encoding, COLUMNS);
+  const { rows, errors } = await parseRows(table, {
+    parseRow: parseEmployee,
+    getIdentity: ({ login }) => ["login", login],
+    usesUnknownColumns: false,
+  });
+  const ignoredColumns = table.headers
+    .filter(({ text, column }) => text && !column)
+    .map(({ text }) => text);
+  return { rows: rows.map(({ row }) => row), errors, ignoredColumns };
+}
