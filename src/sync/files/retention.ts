@@ -1,3 +1,5 @@
+import { createSelector } from "@reduxjs/toolkit";
+
 import { getItemFile } from "../outbox/outbox-item";
 import { selectOutboxItems } from "../outbox/outbox-slice";
 import type { RootState } from "../store";
@@ -32,9 +34,9 @@ export function listPinnedDocuments(state: RootState): LocalDocument[] {
   return findDocuments(state, Object.values(pinnedVersionsValue.selectValue(state)));
 }
 
-function listFavouriteDocuments(state: RootState): LocalDocument[] {
-  return [...selectDocuments(state).values()].filter((row) => row.favourite && !row.deleted);
-}
+const selectFavouriteDocuments = createSelector([selectDocuments], (documents) =>
+  [...documents.values()].filter((row) => row.favourite && !row.deleted),
+);
 
 export function listOfflineFiles(state: RootState): OfflineFiles {
   const pinnedVersions = pinnedVersionsValue.selectValue(state);
@@ -45,7 +47,7 @@ export function listOfflineFiles(state: RootState): OfflineFiles {
       .flatMap(({ versions }) => versions.filter(({ id }) => id in pinnedVersions))
       .flatMap(listVersionFiles),
     related: [...findDocuments(state, attachedIds), ...pinnedDocuments].flatMap(listLatestFiles),
-    favourite: listFavouriteDocuments(state).flatMap(listLatestFiles),
+    favourite: selectFavouriteDocuments(state).flatMap(listLatestFiles),
   };
 }
 
@@ -56,7 +58,7 @@ export function listUnsentHashes(state: RootState): string[] {
 /** Files that are never removed: unsent, in use, or the newest stored version of a favourite. */
 export function getProtectedHashes({ store, leases }: FileContext): Set<string> {
   const state = store.getState();
-  const favouriteFiles = listFavouriteDocuments(state).flatMap(({ versions }) =>
+  const favouriteFiles = selectFavouriteDocuments(state).flatMap(({ versions }) =>
     versions
       .filter(({ hashSha256 }) => selectIsFileStored(state, hashSha256))
       .slice(-1)

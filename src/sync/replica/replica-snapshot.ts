@@ -14,7 +14,7 @@ import {
 import { type Segment, segmentSchema, writeSegment } from "./segment-storage";
 
 const ROWS_PER_COMPACTED_SEGMENT = 2000;
-const MAX_EXTRA_SEGMENT_COUNT = 64;
+const MAX_APPENDED_PULL_COUNT = 64;
 const INBOX_SEGMENT_ROW_COUNT = 50;
 /** Sorts after every ISO date. */
 const NO_DEADLINE = "~";
@@ -24,6 +24,8 @@ export const manifestSchema = z.object({
   cursor: z.string().nullable(),
   /** Replayed in this order, they give the tables. */
   segments: z.array(segmentSchema),
+  /** The pulls that have added segments since the tables were last written whole. */
+  appendedPullCount: z.number(),
   /** A copy of the most urgent open assignments, which Inbox draws while the rest loads. */
   inboxSegment: segmentSchema.nullable(),
 });
@@ -33,6 +35,7 @@ export type ReplicaSnapshot = z.infer<typeof manifestSchema> & { tables: Replica
 export const EMPTY_SNAPSHOT: ReplicaSnapshot = {
   cursor: null,
   segments: [],
+  appendedPullCount: 0,
   inboxSegment: null,
   tables: EMPTY_TABLES,
 };
@@ -46,17 +49,18 @@ export async function appendPage(
   const tables = applyChangeSets(snapshot.tables, [page]);
   if (tables === snapshot.tables) return { ...snapshot, cursor: page.cursor };
 
-  const rowCount = SYNC_ENTITIES.reduce((count, entity) => count + tables[entity].size, 0);
-  const extraSegmentCount = snapshot.segments.length - rowCount / ROWS_PER_COMPACTED_SEGMENT;
-  const segments =
-    extraSegmentCount > MAX_EXTRA_SEGMENT_COUNT
-      ? await writeCompactedTables(adapters, tables)
-      : [...snapshot.segments, await writeSegment(adapters, json)];
+  const isCompactionDue = snapshot.appendedPullCount >= MAX_APPENDED_PULL_COUNT;
+  const segments = isCompactionDue
+    ? await writeCompactedTables(adapters, tables)
+    : [...snapshot.segments, await writeSegment(adapters, json)];
+  const appendedPullCount = isCompactionDue
+    ? 0
+    : snapshot.appendedPullCount + (page.hasMore ? 0 : 1);
   const inboxSegment =
     tables.assignments === snapshot.tables.assignments
       ? snapshot.inboxSegment
       : await writeInboxSegment(adapters, tables.assignments);
-  return { cursor: page.cursor, segments, inboxSegment, tables };
+  return { cursor: page.cursor, segments, appendedPullCount, inboxSegment, tables };
 }
 
 async function writeCompactedTables(

@@ -1,5 +1,7 @@
 import type { SyncChanges, SyncEntity, SyncPage } from "@/api/generated/types.gen";
 
+import { LayeredMap } from "./layered-map";
+
 export type Row<Entity extends SyncEntity> = SyncChanges[Entity][number];
 export type Table<Entity extends SyncEntity> = ReadonlyMap<string, Row<Entity>>;
 
@@ -59,11 +61,11 @@ function applyTableChanges<Entity extends SyncEntity>(
   entity: Entity,
   changeSets: readonly ChangeSet[],
 ): Table<Entity> {
-  let copy: Map<string, Row<Entity>> | undefined;
+  let copy: LayeredMap<Row<Entity>> | undefined;
   for (const { changes, deletions } of changeSets) {
     const tableDeletions = deletions.filter((deletion) => deletion.entity === entity);
     if (changes[entity].length + tableDeletions.length === 0) continue;
-    copy ??= new Map<string, Row<Entity>>(tables[entity]);
+    copy ??= new LayeredMap<Row<Entity>>(tables[entity]);
     for (const row of changes[entity]) copy.set(row.id, row);
     for (const { id } of tableDeletions) copy.delete(id);
   }

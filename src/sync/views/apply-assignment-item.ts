@@ -1,9 +1,10 @@
 import type { Assignment, CompleteAssignmentRequest, TaskStep } from "@/api/generated/types.gen";
 
 import type { OutboxItem } from "../outbox/outbox-item";
+import type { LayeredMap } from "../replica/layered-map";
 import { updateRow } from "./local-rows";
 
-export function applyAssignmentItem(assignments: Map<string, Assignment>, item: OutboxItem): void {
+export function applyAssignmentItem(assignments: LayeredMap<Assignment>, item: OutboxItem): void {
   if (item.entity !== "assignment") return;
   updateRow(assignments, item.entityId, (assignment): Assignment => {
     if (assignment.state === "completed") return assignment;

@@ -1,12 +1,13 @@
 import type { CreateDocumentRequest, FieldChange, NewVersion } from "@/api/generated/types.gen";
 
 import type { OutboxItem } from "../outbox/outbox-item";
+import type { LayeredMap } from "../replica/layered-map";
 import { type LocalDocument, type LocalVersion, updateRow } from "./local-rows";
 
 type VersionOrigin = Pick<LocalVersion, "id" | "authorId" | "createdAt">;
 
 export function applyDocumentItem(
-  documents: Map<string, LocalDocument>,
+  documents: LayeredMap<LocalDocument>,
   item: OutboxItem,
   userId: string,
 ): void {

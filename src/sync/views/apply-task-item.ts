@@ -1,13 +1,14 @@
 import type { Assignment, CreateTaskRequest, TaskSummary } from "@/api/generated/types.gen";
 
 import type { OutboxItem } from "../outbox/outbox-item";
+import type { LayeredMap } from "../replica/layered-map";
 import { applyDecision } from "./apply-assignment-item";
 import { type LocalTask, updateRow } from "./local-rows";
 
 type TaskContext = { userId: string; assignments: ReadonlyMap<string, Assignment> };
 
 export function applyTaskItem(
-  tasks: Map<string, LocalTask>,
+  tasks: LayeredMap<LocalTask>,
   item: OutboxItem,
   { userId, assignments }: TaskContext,
 ): void {
@@ -28,7 +29,7 @@ export function applyTaskItem(
 }
 
 function addTask(
-  tasks: Map<string, LocalTask>,
+  tasks: LayeredMap<LocalTask>,
   item: OutboxItem & CreateTaskRequest,
   authorId: string,
 ): void {

@@ -6,6 +6,8 @@ import type {
   TaskState,
 } from "@/api/generated/types.gen";
 
+import type { LayeredMap } from "../replica/layered-map";
+
 /** The gateway's rows, widened for what exists only on the device so far. */
 
 export type LocalTask = Omit<Task, "serverId" | "state"> & {
@@ -30,7 +32,7 @@ export type LocalDocument = Omit<Document, "serverId" | "versions" | "signatures
 };
 
 export function updateRow<Row>(
-  table: Map<string, Row>,
+  table: LayeredMap<Row>,
   id: string,
   changeRow: (row: Row) => Row,
 ): void {

@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
 import { isFailedItem, type OutboxItem } from "../outbox/outbox-item";
 import { selectOutboxItems } from "../outbox/outbox-slice";
+import { LayeredMap } from "../replica/layered-map";
 import type { Table } from "../replica/replica-tables";
 import type { RootState } from "../store";
 import { applyAssignmentItem } from "./apply-assignment-item";
@@ -57,10 +58,10 @@ function haveSameEffect(first: readonly OutboxItem[], second: readonly OutboxIte
 function applyItems<Row>(
   table: ReadonlyMap<string, Row>,
   items: readonly OutboxItem[],
-  applyItem: (rows: Map<string, Row>, item: OutboxItem) => void,
+  applyItem: (rows: LayeredMap<Row>, item: OutboxItem) => void,
 ): ReadonlyMap<string, Row> {
   if (items.length === 0) return table;
-  const rows = new Map(table);
+  const rows = new LayeredMap(table);
   for (const item of items) applyItem(rows, item);
   return rows;
 }
