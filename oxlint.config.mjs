@@ -119,6 +119,8 @@ export default defineConfig({
         ],
       },
     },
+    // The console's JSX renders once, to a string, so React's purity rule does not apply.
+    { files: ["server/**"], rules: { "react/purity": "off" } },
     { files: ["src/app/**"], rules: { "unicorn/filename-case": "off" } },
     {
       files: ["test/**", "e2e/**", "server/test/**", "**/*.{js,mjs}"],

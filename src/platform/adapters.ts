@@ -39,7 +39,7 @@ export type DeviceInfo = {
 };
 
 export interface CrashReporter {
-  reportError(error: unknown): void;
+  reportError: (error: unknown) => void;
 }
 
 export interface Haptics {

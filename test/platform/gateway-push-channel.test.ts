@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import type { AddressInfo } from "node:net";
 
 import { WebSocket, WebSocketServer } from "ws";
 
@@ -14,7 +13,7 @@ Object.assign(globalThis, { WebSocket });
 async function connectChannel() {
   const server = new WebSocketServer({ host: "127.0.0.1", port: 0 });
   await once(server, "listening");
-  const serverUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}/mobile`;
+  const serverUrl = `http://127.0.0.1:${server.address().port}/mobile`;
   const startTimer = jest.fn((callback: () => void) => {
     const timer = setImmediate(callback);
     return () => clearImmediate(timer);

@@ -3,7 +3,7 @@ import { readdir, readFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { escapeIdentifier, escapeLiteral } from "pg";
+import { DatabaseError, escapeIdentifier, escapeLiteral } from "pg";
 
 import {
   buildDatabaseUrl,
@@ -71,7 +71,8 @@ async function createTemplate(templateName: string, licence: LicenceTerms) {
       `ALTER DATABASE ${escapeIdentifier(draftName)} RENAME TO ${escapeIdentifier(templateName)}`,
     );
   } catch (error) {
-    const wasCreatedMeanwhile = DUPLICATE_NAME_CODES.includes((error as { code: string }).code);
+    const wasCreatedMeanwhile =
+      error instanceof DatabaseError && DUPLICATE_NAME_CODES.includes(error.code!);
     if (!wasCreatedMeanwhile) throw error;
   } finally {
     await dropDatabase(draftName);

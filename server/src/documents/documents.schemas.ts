@@ -18,7 +18,6 @@ export type DocumentTypeField = z.infer<typeof documentTypeFieldSchema>;
 export const documentTypeSchema = z
   .object({ id: idSchema, name: z.string(), fields: z.array(documentTypeFieldSchema) })
   .meta({ id: "DocumentType" });
-export type DocumentType = z.infer<typeof documentTypeSchema>;
 
 const documentVersionSchema = z
   .object({

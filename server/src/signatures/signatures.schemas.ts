@@ -6,7 +6,6 @@ import { outboxItemShape } from "../outbox/outbox-item.schemas.js";
 import { dateTimeSchema, idSchema, sha256Schema } from "../validation/common.schemas.js";
 
 const signatureKindSchema = z.enum(["approval", "endorsement"]).meta({ id: "SignatureKind" });
-export type SignatureKind = z.infer<typeof signatureKindSchema>;
 
 export const signatureSchema = z
   .object({

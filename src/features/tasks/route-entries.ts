@@ -28,7 +28,7 @@ export function buildRouteEntries(task: LocalTask, context: RouteContext): Timel
   const lastEntry = entries.at(-1);
   const laterNames = listLaterPerformerIds(task, steps).map(context.getName);
   if (lastEntry && laterNames.length > 0) {
-    const key = isActiveTask(task) ? "taskRoute.then" : "taskRoute.notReached";
+    const key = isActiveTask(task) ? "taskRoute.nextPerformers" : "taskRoute.notReached";
     const laterText = context.t(key, { names: laterNames.join(", ") });
     lastEntry.subtitle = [lastEntry.subtitle, laterText].filter(Boolean).join("\n");
   }

@@ -8,12 +8,10 @@ const MAX_LAYER_COUNT = 16;
 export class LayeredMap<Value> implements ReadonlyMap<string, Value> {
   /** `undefined` marks a deleted key. */
   private readonly changes = new Map<string, Value | undefined>();
-  private layerCount = 1;
 
   constructor(private base: ReadonlyMap<string, Value>) {
-    if (!(base instanceof LayeredMap)) return;
-    if (base.layerCount < MAX_LAYER_COUNT) this.layerCount = base.layerCount + 1;
-    else this.base = base.flattenLayers();
+    if (base instanceof LayeredMap && base.countLayers() >= MAX_LAYER_COUNT)
+      this.base = base.flattenLayers();
   }
 
   get size(): number {
@@ -56,11 +54,14 @@ export class LayeredMap<Value> implements ReadonlyMap<string, Value> {
     return this.entries();
   }
 
+  private countLayers(): number {
+    return this.base instanceof LayeredMap ? this.base.countLayers() + 1 : 1;
+  }
+
   private flattenLayers(): ReadonlyMap<string, Value> {
     if (this.changes.size > 0 || this.base instanceof LayeredMap) {
       this.base = this.copyEntries();
       this.changes.clear();
-      this.layerCount = 1;
     }
     return this.base;
   }

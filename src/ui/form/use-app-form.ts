@@ -3,7 +3,7 @@ import { createFormHook } from "@tanstack/react-form";
 import { fieldContext, formContext } from "./form-context";
 import { FormTextField } from "./form-text-field";
 
-export const { useAppForm, withFieldGroup, withForm } = createFormHook({
+export const { useAppForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { TextField: FormTextField },

@@ -7,7 +7,7 @@ import {
 } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
 
-export const SERVER_CERTIFICATE = buildCertificate({ issuer: "Server Test CA" });
+const SERVER_CERTIFICATE = buildCertificate({ issuer: "Server Test CA" });
 
 /** A document whose file is its id as text. */
 function buildTextDocument(id: string, name: string) {

@@ -6,7 +6,7 @@ import { buildEmployee, FAKE_COLLEAGUE, FAKE_USER } from "../../../dev/fake-gate
 import { renderApp } from "../../support/render-app";
 import { pressButton } from "./editor-actions";
 
-export const NINA = buildEmployee({ id: "nina", name: "Nina Ford" });
+const NINA = buildEmployee({ id: "nina", name: "Nina Ford" });
 
 export function renderTasks(rows: Partial<SyncChanges> = {}, path = "/tasks") {
   return renderApp({ path, rows: { employees: [FAKE_USER, FAKE_COLLEAGUE, NINA], ...rows } });

@@ -42,7 +42,7 @@ it("schedules a reminder with a date trigger", async () => {
 
 it("reports and clears the tap that launched the app", () => {
   const data = { screen: "inbox" };
-  (Notifications.getLastNotificationResponse as jest.Mock).mockReturnValue({
+  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValue({
     notification: { request: { content: { data } } },
   });
   const listener = jest.fn();

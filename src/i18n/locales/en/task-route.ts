@@ -1,7 +1,7 @@
 export const taskRoute = {
   history: "History",
   parents: "Part of",
-  then: "Then {{names}}",
+  nextPerformers: "Then {{names}}",
   notReached: "Did not reach {{names}}",
   unsent: "Will go to {{name}}",
   quote: "“{{text}}”",

@@ -4,7 +4,7 @@ import type { taskRoute as english } from "../en/task-route";
 export const taskRoute: Translation<typeof english> = {
   history: "История",
   parents: "В рамках задачи",
-  then: "Далее: {{names}}",
+  nextPerformers: "Далее: {{names}}",
   notReached: "Не получили задание: {{names}}",
   unsent: "{{name}}: получит задание после отправки",
   quote: "«{{text}}»",
