@@ -16,7 +16,9 @@ const LAYER_DEPENDENCIES = {
 
 /** A feature imports only the features before it, so features form no cycle. */
 const FEATURE_ORDER = [
+  "card-fields",
   "sync-status",
+  "drafts",
   "connect",
   "dates",
   "people",

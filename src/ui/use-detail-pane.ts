@@ -26,8 +26,10 @@ export function useDetailPane<Target>(getHref: (target: Target) => Href): Detail
 
   return {
     target: isWide ? target : null,
-    openDetail: (newTarget) =>
-      isWide ? setTarget(newTarget) : router.navigate(getHref(newTarget)),
+    openDetail(newTarget) {
+      setTarget(newTarget);
+      if (!isWide) router.navigate(getHref(newTarget));
+    },
     closeDetail: () => setTarget(null),
   };
 }

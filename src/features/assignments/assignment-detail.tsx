@@ -39,7 +39,7 @@ export function AssignmentDetail({
           onDecided={() => onDecided(assignment)}
         />
       ) : (
-        <MissingAssignment key={id} />
+        <MissingAssignment key={id} id={id} />
       )}
     </Screen>
   );

@@ -13,12 +13,11 @@ import { AttachmentPane } from "./attachment-pane";
 import { CommentField } from "./comment-field";
 import { DecisionBar } from "./decision-bar";
 import { DecisionFailure } from "./decision-failure";
-import { listBoundDocumentIds } from "./decision-rules";
 import { DecisionSheet, type SheetChoice } from "./decision-sheet";
 import { useAttachmentPane } from "./use-attachment-pane";
 import { useCommentDraft } from "./use-comment-draft";
 import { useReadMark } from "./use-read-mark";
-import { useShownDocuments } from "./use-shown-documents";
+import { useSavedShownDocuments } from "./use-shown-documents";
 
 type AssignmentViewProps = { assignment: Assignment; isAutoOpened: boolean; onDecided: () => void };
 
@@ -26,7 +25,7 @@ export function AssignmentView(props: AssignmentViewProps): ReactElement {
   const { assignment, onDecided } = props;
   const { id } = assignment;
   const failedItem = useAppSelector((state) => selectFailedItem(state, "assignment", id));
-  const shownDocuments = useShownDocuments(listBoundDocumentIds(assignment));
+  const shownDocuments = useSavedShownDocuments(assignment);
   const pane = useAttachmentPane(assignment);
   const draft = useCommentDraft(id);
   const [choice, setChoice] = useState<SheetChoice>({ result: "rejected" });
@@ -58,9 +57,7 @@ export function AssignmentView(props: AssignmentViewProps): ReactElement {
                   }}
                 />
               )}
-              {isCompleted && (
-                <AssignmentOutcome assignment={assignment} draftComment={draft.value} />
-              )}
+              {isCompleted && <AssignmentOutcome assignment={assignment} />}
             </AssignmentBody>
             {isDecidable && <CommentField {...draft} />}
           </FormBody>

@@ -1,12 +1,11 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import type { Assignment } from "@/api/generated/types.gen";
+import { BarError } from "@/features/drafts/bar-error";
 import { useTranslation } from "@/i18n";
 import { useAdapters } from "@/state/app-state-provider";
 import { ActionBar } from "@/ui/action-bar";
 import { Button } from "@/ui/button";
-import { ErrorText } from "@/ui/field";
 
 import { getPrimaryAction, isApprovalKind } from "./decision-rules";
 import type { SheetChoice } from "./decision-sheet";
@@ -49,11 +48,7 @@ export function DecisionBar({
   return (
     <ActionBar>
       <DocumentNotices shownDocuments={shownDocuments} onOpenDocument={onOpenDocument} />
-      {error !== null && (
-        <View style={styles.error}>
-          <ErrorText message={error} />
-        </View>
-      )}
+      <BarError message={error} />
       <FurtherActions
         assignment={assignment}
         onChooseRecipient={(forwardedToId) => onChoose({ result: "forwarded", forwardedToId })}
@@ -80,5 +75,3 @@ export function DecisionBar({
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({ error: { width: "100%" } });

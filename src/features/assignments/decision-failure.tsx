@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
 import { FailureCard } from "@/features/sync-status/failure-card";
+import { useShowError } from "@/features/sync-status/use-show-error";
 import { useTranslation } from "@/i18n";
 import { useSyncClient } from "@/state/app-state-provider";
 import type { OutboxItem } from "@/sync/outbox/outbox-item";
 import { selectRowItems } from "@/sync/outbox/outbox-selectors";
-import { useShowSnackbar } from "@/ui/snackbar";
 
 type DecisionFailureProps = {
   assignmentId: string;
@@ -21,20 +21,18 @@ export function DecisionFailure({
 }: DecisionFailureProps): ReactElement {
   const { t } = useTranslation();
   const client = useSyncClient();
-  const showSnackbar = useShowSnackbar();
+  const showError = useShowError();
 
   async function reviewDocument(): Promise<void> {
     const items = selectRowItems(client.store.getState(), "assignment", assignmentId);
-    try {
-      await client.outbox.undoItems(items.map(({ id }) => id));
-    } catch {
-      showSnackbar({ message: t("common.saveFailed") });
-      return;
-    }
+    await client.outbox.undoItems(items.map(({ id }) => id));
     if (errorDetails.documentId !== undefined) onReviewDocument(errorDetails.documentId);
   }
 
-  const reviewAction = { label: t("assignments.actions.review"), onPress: reviewDocument };
+  const reviewAction = {
+    label: t("assignments.actions.review"),
+    onPress: () => void reviewDocument().catch(showError),
+  };
   return (
     <FailureCard
       entity="assignment"

@@ -1,7 +1,9 @@
 import type { Assignment, AssignmentResult, TaskKind } from "@/api/generated/types.gen";
 import { LIMITS } from "@/api/limits";
+import { getLengthError } from "@/features/drafts/length-error";
 import type { TFunction } from "@/i18n";
 import { getTextLength, normalizeText } from "@/lib/text-length";
+import { listAttachedDocumentIds } from "@/sync/files/version-files";
 import type { OutboxAction } from "@/sync/outbox/outbox-item";
 import { buildReviewedDocument, type DocumentSnapshot } from "@/sync/views/reviewed-documents";
 
@@ -28,13 +30,9 @@ export function isApprovalKind(kind: TaskKind): boolean {
   return getPrimaryAction(kind) !== "complete";
 }
 
-export function listDocumentIds({ attachmentRefs }: Assignment): string[] {
-  return attachmentRefs.filter(({ kind }) => kind === "document").map(({ refId }) => refId);
-}
-
 /** The documents that the assignment's primary action is bound to. */
 export function listBoundDocumentIds(assignment: Assignment): string[] {
-  return isApprovalKind(assignment.kind) ? listDocumentIds(assignment) : [];
+  return isApprovalKind(assignment.kind) ? listAttachedDocumentIds(assignment) : [];
 }
 
 export function buildPrimaryDecision(
@@ -51,9 +49,7 @@ export function buildPrimaryDecision(
 }
 
 export function getCommentLengthError(comment: string, t: TFunction): string | null {
-  const length = getTextLength(comment);
-  if (length <= LIMITS.commentLength) return null;
-  return t("assignments.comment.tooLong", { limit: LIMITS.commentLength, length });
+  return getLengthError(comment, LIMITS.commentLength, t);
 }
 
 export function getCommentError(

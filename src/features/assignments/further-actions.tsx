@@ -40,7 +40,7 @@ export function FurtherActions({
     {
       label: t("assignments.actions.createSubtask"),
       icon: TaskAdd01Icon,
-      onPress: () => router.push({ pathname: "/task/new", params: { parentTaskId: taskId } }),
+      onPress: () => router.navigate({ pathname: "/task/new", params: { parentTaskId: taskId } }),
     },
   ];
   return (

@@ -11,12 +11,14 @@ import {
 export type Snapshots = ReadonlyMap<string, DocumentSnapshot>;
 
 type DocumentState = {
+  /** Snapshots from an earlier visit, which take the place of a first capture. */
+  savedSnapshots: Snapshots;
   documentIds: readonly string[];
   documents: ReadonlyMap<string, LocalDocument>;
   outboxItems: readonly OutboxItem[];
 };
 
-export function matchesDocument(snapshot: DocumentSnapshot, document: LocalDocument): boolean {
+function matchesDocument(snapshot: DocumentSnapshot, document: LocalDocument): boolean {
   const { name, fields, versionIds } = captureDocument(document);
   return (
     snapshot.name === name &&
@@ -31,11 +33,12 @@ export function matchesDocument(snapshot: DocumentSnapshot, document: LocalDocum
  */
 export function updateSnapshots(
   snapshots: Snapshots,
-  { documentIds, documents, outboxItems }: DocumentState,
+  { savedSnapshots, documentIds, documents, outboxItems }: DocumentState,
 ): Snapshots {
   const nextSnapshots = new Map<string, DocumentSnapshot>();
   for (const id of documentIds) {
-    const snapshot = updateSnapshot(snapshots.get(id), documents.get(id), outboxItems);
+    const previousSnapshot = snapshots.get(id) ?? savedSnapshots.get(id);
+    const snapshot = updateSnapshot(previousSnapshot, documents.get(id), outboxItems);
     if (snapshot) nextSnapshots.set(id, snapshot);
   }
   const isUnchanged =
@@ -56,4 +59,15 @@ function updateSnapshot(
     .filter((item) => !isFailedItem(item))
     .reduce(applyOwnEdit, snapshot);
   return matchesDocument(editedSnapshot, document) ? editedSnapshot : snapshot;
+}
+
+/** The documents that differ from their snapshots. */
+export function listChangedDocuments(
+  snapshots: Snapshots,
+  documents: DocumentState["documents"],
+): LocalDocument[] {
+  return [...snapshots].flatMap(([id, snapshot]) => {
+    const document = documents.get(id);
+    return document && !matchesDocument(snapshot, document) ? [document] : [];
+  });
 }

@@ -3,8 +3,7 @@ import { useWindowDimensions } from "react-native";
 
 import type { Assignment, AttachmentRef } from "@/api/generated/types.gen";
 import { openAttachment } from "@/features/attachments/attachment-list";
-
-import { listDocumentIds } from "./decision-rules";
+import { listAttachedDocumentIds } from "@/sync/files/version-files";
 
 const MIN_PANE_WINDOW_WIDTH = 1024;
 
@@ -19,7 +18,7 @@ export type AttachmentPaneState = {
 export function useAttachmentPane(assignment: Assignment): AttachmentPaneState {
   const { width, height } = useWindowDimensions();
   const hasRoom = width >= MIN_PANE_WINDOW_WIDTH && width > height;
-  const [chosenId, setChosenId] = useState(() => listDocumentIds(assignment)[0]);
+  const [chosenId, setChosenId] = useState(() => listAttachedDocumentIds(assignment)[0]);
 
   function openDocument(refId: string): void {
     if (hasRoom) setChosenId(refId);

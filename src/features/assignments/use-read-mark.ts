@@ -16,6 +16,6 @@ export function useReadMark(assignmentId: string): void {
       .enqueueActions([
         { entity: "assignment", op: "update", entityId, title, payload: { isRead: true } },
       ])
-      .catch((error: unknown) => crashReporter.reportError(error));
+      .catch(crashReporter.reportError);
   }, [assignmentId, store, outbox, crashReporter]);
 }

@@ -1,11 +1,11 @@
 import { useRef } from "react";
 
+import { useOfferUndo } from "@/features/sync-status/use-offer-undo";
+import { useReportError } from "@/features/sync-status/use-show-error";
 import { getStepStatus } from "@/features/tasks/step-status";
 import { type TFunction, useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
-import { type OutboxItem, UNDO_PERIOD_MS } from "@/sync/outbox/outbox-item";
 import { selectAssignments } from "@/sync/views/row-selectors";
-import { useShowSnackbar } from "@/ui/snackbar";
 
 import { buildDecisionAction, type Decision, getCommentError } from "./decision-rules";
 
@@ -27,17 +27,9 @@ export function useSubmitDecisions(): SubmitDecisions {
   const { t } = useTranslation();
   const client = useSyncClient();
   const { haptics } = useAdapters();
-  const showSnackbar = useShowSnackbar();
+  const offerUndo = useOfferUndo();
+  const reportError = useReportError();
   const storingIds = useRef(new Set<string>());
-
-  async function undoDecisions(items: readonly OutboxItem[]): Promise<void> {
-    try {
-      const isUndone = await client.outbox.undoItems(items.map(({ id }) => id));
-      if (!isUndone) showSnackbar({ message: t("assignments.undoTooLate") });
-    } catch {
-      showSnackbar({ message: t("common.saveFailed") });
-    }
-  }
 
   function refuseDecisions(error: string): SubmitOutcome {
     haptics.playFeedback("error");
@@ -58,16 +50,12 @@ export function useSubmitDecisions(): SubmitDecisions {
     const ids = decisions.map(({ assignment }) => assignment.id);
     for (const id of ids) storingIds.current.add(id);
     const actions = decisions.map(buildDecisionAction);
-    const items = await client.outbox.enqueueActions(actions, { hasUndo: true }).catch(() => null);
+    const items = await client.outbox.enqueueActions(actions, { hasUndo: true }).catch(reportError);
     for (const id of ids) storingIds.current.delete(id);
-    if (items === null) return refuseDecisions(t("common.saveFailed"));
+    if (!items) return refuseDecisions(t("common.saveFailed"));
 
     haptics.playFeedback(firstDecision.result === "rejected" ? "warning" : "success");
-    showSnackbar({
-      message: describeDecisions([firstDecision, ...otherDecisions], t),
-      action: { label: t("common.undo"), onPress: () => void undoDecisions(items) },
-      durationMs: UNDO_PERIOD_MS,
-    });
+    offerUndo(describeDecisions([firstDecision, ...otherDecisions], t), items);
     return { isStored: true, error: null };
   };
 }

@@ -17,7 +17,7 @@ type AttachmentListProps = {
 };
 
 export function openAttachment({ kind, refId }: AttachmentRef): void {
-  router.push(kind === "document" ? `/document/${refId}` : `/record/${refId}`);
+  router.navigate(kind === "document" ? `/document/${refId}` : `/record/${refId}`);
 }
 
 export function AttachmentList({

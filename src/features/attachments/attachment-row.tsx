@@ -7,6 +7,7 @@ import { FileStateButton } from "@/features/files/file-state-button";
 import { useTranslation } from "@/i18n";
 import { useFormatters } from "@/i18n/formatters";
 import { useAppSelector } from "@/state/app-state-provider";
+import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import { selectDocuments, selectRecords } from "@/sync/views/row-selectors";
 import { ListRow } from "@/ui/list-row";
 import { FileTile, IconTile } from "@/ui/tiles";
@@ -32,7 +33,8 @@ function DocumentRow({ attachment, ...rowProps }: AttachmentRowProps): ReactElem
   const { formatFileSize } = useFormatters();
   const document = useAppSelector((state) => selectDocuments(state).get(attachment.refId));
   const version = document?.versions.at(-1);
-  if (!document || !version) return <MissingRow attachment={attachment} action={rowProps.action} />;
+  if (!document || !version)
+    return <MissingAttachmentRow attachment={attachment} action={rowProps.action} />;
   const details = [
     document.regNumber,
     t("attachments.version", { number: version.number }),
@@ -51,7 +53,7 @@ function DocumentRow({ attachment, ...rowProps }: AttachmentRowProps): ReactElem
 
 function RecordRow({ attachment, ...rowProps }: AttachmentRowProps): ReactElement {
   const record = useAppSelector((state) => selectRecords(state).get(attachment.refId));
-  if (!record) return <MissingRow attachment={attachment} action={rowProps.action} />;
+  if (!record) return <MissingAttachmentRow attachment={attachment} action={rowProps.action} />;
   return (
     <ListRow
       {...rowProps}
@@ -62,14 +64,15 @@ function RecordRow({ attachment, ...rowProps }: AttachmentRowProps): ReactElemen
   );
 }
 
-function MissingRow({ attachment, action }: AttachmentRowProps): ReactElement {
+function MissingAttachmentRow({ attachment, action }: AttachmentRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLoaded = useAppSelector(selectIsReplicaLoaded);
   return (
     <ListRow
       leading={<IconTile icon={FileSyncIcon} />}
       title={t(`attachments.kinds.${attachment.kind}`)}
       titleColor="textSecondary"
-      subtitle={t("attachments.notArrived")}
+      subtitle={t(isLoaded ? "attachments.notArrived" : "common.loading")}
       action={action}
     />
   );

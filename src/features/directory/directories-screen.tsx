@@ -1,5 +1,5 @@
 import BookOpen01Icon from "@hugeicons/core-free-icons/BookOpen01Icon";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { useTranslation } from "@/i18n";
@@ -8,7 +8,7 @@ import { ScreenHeader } from "@/ui/headers";
 import { ListDetailLayout } from "@/ui/list-detail-layout";
 import { Screen } from "@/ui/screen";
 import { SearchBar } from "@/ui/search-bar";
-import { useIsWide } from "@/ui/use-is-wide";
+import { useDetailPane } from "@/ui/use-detail-pane";
 
 import { DirectoryList } from "./directory-list";
 import { RecordDetail } from "./record-detail";
@@ -18,9 +18,8 @@ import { RecordList } from "./record-list";
 export function DirectoriesScreen(): ReactElement {
   const { name = null } = useLocalSearchParams<{ name?: string }>();
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const pane = useDetailPane((id: string) => `/record/${id}`);
   const [query, setQuery] = useState("");
-  const [detailId, setDetailId] = useState<string | null>(null);
 
   return (
     <ListDetailLayout
@@ -34,14 +33,14 @@ export function DirectoriesScreen(): ReactElement {
             <RecordList
               directoryName={name}
               query={query}
-              highlightedId={isWide ? detailId : null}
-              onPress={(id) => (isWide ? setDetailId(id) : router.navigate(`/record/${id}`))}
+              highlightedId={pane.target}
+              onPress={pane.openDetail}
             />
           )}
         </Screen>
       }
       detail={
-        detailId === null ? (
+        pane.target === null ? (
           <EmptyState
             icon={BookOpen01Icon}
             tone="neutral"
@@ -49,7 +48,7 @@ export function DirectoriesScreen(): ReactElement {
             message={t("directory.noSelectionHint")}
           />
         ) : (
-          <RecordDetail id={detailId} />
+          <RecordDetail id={pane.target} />
         )
       }
     />

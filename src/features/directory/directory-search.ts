@@ -1,7 +1,8 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import type { DirectoryRecord } from "@/api/generated/types.gen";
-import { createSearchEntry, matchesSearchTerms, type SearchTerm } from "@/lib/search-matching";
+import { buildSearchIndex, findMatches, type SearchMatches } from "@/lib/search-index";
+import { createSearchEntry, normalizeSearchText, type SearchTerm } from "@/lib/search-matching";
 import { selectRecords } from "@/sync/views/row-selectors";
 
 export type Directory = { name: string; records: readonly DirectoryRecord[] };
@@ -19,25 +20,35 @@ export const selectDirectories = createSelector([selectRecords], (records): Dire
 });
 
 /** Built on a directory's first use. It sorts normalised text, as a collator is slow on Hermes. */
-const getDirectoryIndex = weakMapMemoize(({ records }: Directory) =>
+const getSortedRecords = weakMapMemoize(({ records }: Directory) =>
   records
-    .map((record) => ({
-      record,
-      entry: createSearchEntry([record.title, ...Object.values(record.fields)]),
-    }))
-    .sort((first, second) => (first.entry.text < second.entry.text ? -1 : 1)),
+    .map((record) => ({ record, sortKey: normalizeSearchText(record.title) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ record }) => record),
 );
 
-/** Matches titles and field values. Without terms it lists every record, by directory and title. */
-export function searchRecords(
+const getDirectoryIndex = weakMapMemoize((directory: Directory) =>
+  buildSearchIndex(getSortedRecords(directory), ({ title, fields }) =>
+    createSearchEntry([title, ...Object.values(fields)]),
+  ),
+);
+
+/** By directory and title. */
+export function listRecords(directories: readonly Directory[]): DirectoryRecord[] {
+  return directories.flatMap((directory) => getSortedRecords(directory));
+}
+
+/** The first `limit` records, in the order of `listRecords`, whose title or field values match. */
+export function findRecords(
   directories: readonly Directory[],
   terms: SearchTerm[],
-): DirectoryRecord[] {
-  const matches: DirectoryRecord[] = [];
+  limit: number,
+): SearchMatches<DirectoryRecord> {
+  let rows: DirectoryRecord[] = [];
   for (const directory of directories) {
-    for (const { record, entry } of getDirectoryIndex(directory)) {
-      if (terms.length === 0 || matchesSearchTerms(entry, terms)) matches.push(record);
-    }
+    const matches = findMatches(getDirectoryIndex(directory), terms, limit - rows.length);
+    rows = rows.concat(matches.rows);
+    if (matches.hasMore) return { rows, hasMore: true };
   }
-  return matches;
+  return { rows, hasMore: false };
 }

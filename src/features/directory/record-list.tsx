@@ -1,6 +1,6 @@
 import BookOpen01Icon from "@hugeicons/core-free-icons/BookOpen01Icon";
 import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
-import { type ReactElement, useDeferredValue, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 
 import { useTranslation } from "@/i18n";
 import { parseSearchQuery } from "@/lib/search-matching";
@@ -10,8 +10,10 @@ import { EmptyState } from "@/ui/empty-state";
 import { SearchResults } from "@/ui/search-results";
 import { ListSkeleton } from "@/ui/skeleton";
 
-import { searchRecords, selectDirectories } from "./directory-search";
+import { findRecords, listRecords, selectDirectories } from "./directory-search";
 import { RecordRow } from "./record-row";
+
+const PAGE_SIZE = 200;
 
 type RecordListProps = {
   /** Null lists every directory. */
@@ -30,19 +32,22 @@ export function RecordList(props: RecordListProps): ReactElement {
   const directories = useAppSelector(selectDirectories);
   const query = useDeferredValue(props.query);
   const terms = useMemo(() => parseSearchQuery(query), [query]);
-  const records = useMemo(() => {
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { rows, hasMore } = useMemo(() => {
     const scope = directories.filter(
       ({ name }) => directoryName === null || name === directoryName,
     );
-    return searchRecords(scope, terms);
-  }, [directories, directoryName, terms]);
+    if (terms.length === 0) return { rows: listRecords(scope), hasMore: false };
+    return findRecords(scope, terms, limit);
+  }, [directories, directoryName, terms, limit]);
 
   if (!isLoaded) return <ListSkeleton />;
   const emptyReason = terms.length > 0 ? "noMatches" : "noRecords";
   return (
     <SearchResults
       queryKey={`${directoryName}/${query}`}
-      data={records}
+      data={rows}
+      onEndReached={hasMore ? () => setLimit(limit + PAGE_SIZE) : undefined}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <RecordRow

@@ -14,7 +14,7 @@ export function InboxEmptyState({ view }: { view: InboxView }): ReactElement {
   const { filter, search, setSearch } = view;
   const { t } = useTranslation();
   const { loadPhase, downloadProgress } = useAppSelector(selectSyncStatus);
-  if (loadPhase === "loading" || downloadProgress !== null) return <ListSkeleton rowCount={6} />;
+  if (loadPhase !== "loaded" || downloadProgress !== null) return <ListSkeleton rowCount={6} />;
   if (search !== null && (search.query.trim() !== "" || search.kind !== "all")) {
     return (
       <EmptyState

@@ -8,7 +8,9 @@ import { PermissionNotice } from "@/features/notifications/permission-notice";
 import { SyncBanner } from "@/features/sync-status/sync-banner";
 import { usePullToRefresh } from "@/features/sync-status/use-pull-to-refresh";
 import { useTranslation } from "@/i18n";
+import { useAppSelector } from "@/state/app-state-provider";
 import { useNow } from "@/state/use-now";
+import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import { ACTION_BAR_HEIGHT } from "@/ui/action-bar";
 import { SectionHeader } from "@/ui/section";
 
@@ -39,6 +41,8 @@ export function InboxList({
   const { assignments, filter, sortKey, search } = view;
   const { t } = useTranslation();
   const now = useNow();
+  // Until then the table holds only the most urgent assignments, so a count would be too low.
+  const isLoaded = useAppSelector(selectIsReplicaLoaded);
   const pullToRefresh = usePullToRefresh();
   const list = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(list);
@@ -86,7 +90,7 @@ export function InboxList({
         ) : (
           <SectionHeader
             title={t(`inbox.groups.${item.groupName}`)}
-            count={item.count}
+            count={isLoaded ? item.count : undefined}
             color={item.groupName === "overdue" ? "danger" : undefined}
           />
         )

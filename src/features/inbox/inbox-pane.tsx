@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
 import { useTranslation } from "@/i18n";
+import { useAppSelector } from "@/state/app-state-provider";
+import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import { Button } from "@/ui/button";
 import { FilterChips } from "@/ui/filter-chips";
 import { ScreenHeader } from "@/ui/headers";
@@ -22,6 +24,7 @@ type InboxPaneProps = {
 
 export function InboxPane({ view, highlightedId, onOpen }: InboxPaneProps): ReactElement {
   const { t } = useTranslation();
+  const isLoaded = useAppSelector(selectIsReplicaLoaded);
   const selection = useSelection(view.assignments);
   const isSelecting = selection.checkedIds !== null;
   return (
@@ -50,7 +53,7 @@ export function InboxPane({ view, highlightedId, onOpen }: InboxPaneProps): Reac
         options={INBOX_FILTERS.map((value) => ({
           value,
           label: t(`inbox.filters.${value}`),
-          count: value === "done" ? undefined : view.assignmentsByFilter[value].length,
+          count: isLoaded && value !== "done" ? view.assignmentsByFilter[value].length : undefined,
         }))}
         value={view.filter}
         onChange={view.setFilter}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useTranslation } from "@/i18n";
 import { useAppSelector } from "@/state/app-state-provider";
-import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
+import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import { selectOfflineReadiness } from "@/sync/files/file-selectors";
 import { spacing } from "@/theme/tokens";
 import { Icon } from "@/ui/icon";
@@ -14,7 +14,7 @@ import { Text } from "@/ui/text";
 /** How many open assignments have all their attachments on the device. */
 export function OfflineReadiness(): ReactElement | null {
   const { t } = useTranslation();
-  const isLoaded = useAppSelector((state) => selectSyncStatus(state).loadPhase === "loaded");
+  const isLoaded = useAppSelector(selectIsReplicaLoaded);
   const { readyCount, openCount } = useAppSelector(selectOfflineReadiness);
   if (openCount === 0) return null;
   const isComplete = readyCount === openCount;

@@ -1,7 +1,8 @@
 import { useDeferredValue, useMemo, useState } from "react";
 
 import type { Assignment } from "@/api/generated/types.gen";
-import { useAdapters, useAppSelector } from "@/state/app-state-provider";
+import { useReportError } from "@/features/sync-status/use-show-error";
+import { useAppSelector } from "@/state/app-state-provider";
 import { useStoredValue } from "@/state/use-stored-value";
 import { selectAssignments } from "@/sync/views/row-selectors";
 
@@ -30,7 +31,7 @@ export type InboxView = {
 };
 
 export function useInboxView(): InboxView {
-  const { crashReporter } = useAdapters();
+  const reportError = useReportError();
   const table = useAppSelector(selectAssignments);
   const [filter, setFilter] = useState<InboxFilter>("active");
   const [search, setSearch] = useState<InboxSearch | null>(null);
@@ -54,7 +55,7 @@ export function useInboxView(): InboxView {
       setFilter("done");
       setDoneSortKey(newSortKey);
     } else {
-      setActiveSortKey(newSortKey).catch((error: unknown) => crashReporter.reportError(error));
+      setActiveSortKey(newSortKey).catch(reportError);
     }
   }
 

@@ -20,7 +20,7 @@ export function NoticesButton(): ReactElement {
           : t("notifications.notices.title")
       }
       hasDot={count > 0}
-      onPress={() => router.push("/notices")}
+      onPress={() => router.navigate("/notices")}
     />
   );
 }

@@ -13,6 +13,7 @@ import { useShowError } from "@/features/sync-status/use-show-error";
 import { useTranslation } from "@/i18n";
 import { useAppSelector, useSyncClient } from "@/state/app-state-provider";
 import { useNow } from "@/state/use-now";
+import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import type { OutboxAction } from "@/sync/outbox/outbox-item";
 import { Divider } from "@/ui/divider";
 import { EmptyState } from "@/ui/empty-state";
@@ -34,7 +35,7 @@ export function NoticesScreen(): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom;
   const notices = useAppSelector(selectNotices);
   const unreadNotices = useAppSelector(selectUnreadNotices);
-  const isLoaded = useAppSelector((state) => state.syncStatus.loadPhase === "loaded");
+  const isLoaded = useAppSelector(selectIsReplicaLoaded);
 
   function markAsRead(markedNotices: readonly Notification[]): void {
     outbox.enqueueActions(markedNotices.map(buildReadMark)).catch(showError);
@@ -42,7 +43,7 @@ export function NoticesScreen(): ReactElement {
 
   function openNotice(notice: Notification): void {
     if (!notice.read) markAsRead([notice]);
-    if (notice.refKind !== "none") router.push(getTargetHref(getNotificationTarget(notice)));
+    if (notice.refKind !== "none") router.navigate(getTargetHref(getNotificationTarget(notice)));
   }
 
   const markAllButton = (

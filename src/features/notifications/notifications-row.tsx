@@ -20,7 +20,7 @@ export function NotificationsRow(): ReactElement {
       icon={Notification01Icon}
       label={t("notifications.settings.title")}
       value={t(isOn ? "common.on" : "common.off")}
-      onPress={() => router.push("/settings/notifications")}
+      onPress={() => router.navigate("/settings/notifications")}
     />
   );
 }

@@ -1,22 +1,23 @@
 import UserGroupIcon from "@hugeicons/core-free-icons/UserGroupIcon";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createSelector } from "@reduxjs/toolkit";
+import { type ReactElement, useDeferredValue, useState } from "react";
 
 import { useTranslation } from "@/i18n";
 import { parseSearchQuery } from "@/lib/search-matching";
 import { useAppSelector } from "@/state/app-state-provider";
+import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import { selectEmployees } from "@/sync/views/row-selectors";
-import { spacing } from "@/theme/tokens";
 import { EmptyState } from "@/ui/empty-state";
-import { SearchField } from "@/ui/search-field";
+import { SearchBar } from "@/ui/search-bar";
+import { SearchResults } from "@/ui/search-results";
 import { SectionHeader } from "@/ui/section";
+import { ListSkeleton } from "@/ui/skeleton";
 
 import { EmployeeRow } from "./employee-row";
 import { buildEmployeeIndex, searchEmployees } from "./employee-search";
 import { useRecentEmployees } from "./use-recent-employees";
+
+const selectEmployeeIndex = createSelector([selectEmployees], buildEmployeeIndex);
 
 type EmployeeListProps = {
   /** Omitted in a single choice. */
@@ -31,15 +32,13 @@ export function EmployeeList({
   onPress,
 }: EmployeeListProps): ReactElement {
   const { t } = useTranslation();
-  const employees = useAppSelector(selectEmployees);
-  const index = useMemo(() => buildEmployeeIndex(employees), [employees]);
+  const isLoaded = useAppSelector(selectIsReplicaLoaded);
+  const index = useAppSelector(selectEmployeeIndex);
   const { recentIds, addRecentId } = useRecentEmployees();
   // The order is fixed when the list opens, so that a row does not move when it is ticked.
   const [firstIds] = useState(() => [...(selectedIds ?? []), ...recentIds]);
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
-  const keyboardHeight = useKeyboardState((state) => state.height);
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
 
   const terms = parseSearchQuery(deferredQuery);
   const { recent, others } = searchEmployees(index, { terms, recentIds: firstIds, excludedIds });
@@ -55,17 +54,13 @@ export function EmployeeList({
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField label={t("people.search")} value={query} onChangeText={setQuery} />
-      </View>
-      <FlashList
+      <SearchBar label={t("people.search")} value={query} onChangeText={setQuery} />
+      <SearchResults
+        queryKey={deferredQuery}
         data={items}
         keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
         getItemType={(item) => typeof item}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+
         renderItem={({ item }) =>
           typeof item === "string" ? (
             <SectionHeader title={item} />
@@ -79,17 +74,17 @@ export function EmployeeList({
           )
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={UserGroupIcon}
-            title={t("people.noMatches")}
-            message={t(terms.length > 0 ? "people.noMatchesHint" : "people.emptyHint")}
-          />
+          isLoaded ? (
+            <EmptyState
+              icon={UserGroupIcon}
+              title={t("people.noMatches")}
+              message={t(terms.length > 0 ? "people.noMatchesHint" : "people.emptyHint")}
+            />
+          ) : (
+            <ListSkeleton />
+          )
         }
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

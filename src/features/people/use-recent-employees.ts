@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { useAdapters } from "@/state/app-state-provider";
+import { useReportError } from "@/features/sync-status/use-show-error";
 import { useStoredValue } from "@/state/use-stored-value";
 import { defineStoredValue } from "@/sync/stored-values/definitions";
 
@@ -14,14 +14,12 @@ const recentEmployeeIdsValue = defineStoredValue({
 });
 
 export function useRecentEmployees(): { recentIds: string[]; addRecentId: (id: string) => void } {
-  const { crashReporter } = useAdapters();
+  const reportError = useReportError();
   const [recentIds, setRecentIds] = useStoredValue(recentEmployeeIdsValue);
   return {
     recentIds,
     addRecentId(id) {
-      setRecentIds([...new Set([id, ...recentIds])].slice(0, MAX_RECENT_COUNT)).catch(
-        (error: unknown) => crashReporter.reportError(error),
-      );
+      setRecentIds([...new Set([id, ...recentIds])].slice(0, MAX_RECENT_COUNT)).catch(reportError);
     },
   };
 }

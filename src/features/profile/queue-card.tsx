@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { needsReview } from "@/features/sync-status/failed-item";
 import { useLastSyncText } from "@/features/sync-status/use-last-sync-text";
 import { usePullToRefresh } from "@/features/sync-status/use-pull-to-refresh";
 import { useShowError } from "@/features/sync-status/use-show-error";
@@ -15,6 +14,7 @@ import { Card } from "@/ui/card";
 import { Text } from "@/ui/text";
 
 import { QueueRow } from "./queue-row";
+import { getReviewHref } from "./review-href";
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 20;
@@ -28,7 +28,9 @@ export function QueueCard(): ReactElement {
   const failedItems = useAppSelector(selectFailedItems);
   const unsyncedItems = useAppSelector(selectUnsyncedItems);
   const items = [...failedItems, ...unsyncedItems.filter((item) => !isFailedItem(item))];
-  const retryableIds = failedItems.filter((item) => !needsReview(item)).map(({ id }) => id);
+  const retryableIds = failedItems
+    .filter((item) => getReviewHref(item) === null)
+    .map(({ id }) => id);
 
   return (
     <Card>

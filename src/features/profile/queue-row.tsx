@@ -1,40 +1,42 @@
 import CloudUploadIcon from "@hugeicons/core-free-icons/CloudUploadIcon";
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FailedItem, needsReview } from "@/features/sync-status/failed-item";
+import { FailedItem } from "@/features/sync-status/failed-item";
 import { getItemTitle } from "@/features/sync-status/item-title";
 import { useTranslation } from "@/i18n";
 import { useFormatters } from "@/i18n/formatters";
 import { useAppSelector } from "@/state/app-state-provider";
 import { useNow } from "@/state/use-now";
 import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
-import { isFailedItem, type OutboxItem } from "@/sync/outbox/outbox-item";
+import { getItemFile, isFailedItem, type OutboxItem } from "@/sync/outbox/outbox-item";
 import { spacing } from "@/theme/tokens";
 import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 
+import { getReviewHref } from "./review-href";
+import { ShareFileButton } from "./share-file-button";
+
 const COUNTDOWN_INTERVAL_MS = 1000;
 
-function getReviewHref(item: OutboxItem): Href {
-  const assignmentId = item.entity === "signature" ? item.payload.assignmentId : null;
-  if (item.entity === "assignment" || assignmentId !== null) {
-    return { pathname: "/assignment/[id]", params: { id: assignmentId ?? item.entityId } };
-  }
-  const id = item.entity === "signature" ? item.payload.documentId : item.entityId;
-  return { pathname: "/document/[id]", params: { id } };
+function FailedRow({ item }: { item: OutboxItem }): ReactElement {
+  const { t } = useTranslation();
+  const href = getReviewHref(item);
+  const file = getItemFile(item);
+  return (
+    <FailedItem
+      item={item}
+      action={href ? { label: t("sync.review"), onPress: () => router.navigate(href) } : undefined}
+    >
+      {file && <ShareFileButton file={file} />}
+    </FailedItem>
+  );
 }
 
 export function QueueRow({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
-  if (isFailedItem(item)) {
-    const reviewAction = {
-      label: t("sync.review"),
-      onPress: () => router.push(getReviewHref(item)),
-    };
-    return <FailedItem item={item} action={needsReview(item) ? reviewAction : undefined} />;
-  }
+  if (isFailedItem(item)) return <FailedRow item={item} />;
   return (
     <View accessible style={styles.row}>
       <Icon icon={CloudUploadIcon} size={20} color="textSecondary" />

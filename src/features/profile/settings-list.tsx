@@ -27,7 +27,7 @@ export function SettingsList(): ReactElement {
       <SettingsRow
         icon={LockPasswordIcon}
         label={t("profile.password.title")}
-        onPress={() => router.push("/settings/password")}
+        onPress={() => router.navigate("/settings/password")}
       />
       <SignOutRow />
     </>

@@ -27,7 +27,7 @@ export function CertificatesRow(): ReactElement {
           ? t("signing.expiresOn", { date: formatDate(expiring.validTo, now) })
           : usableCount?.toString()
       }
-      onPress={() => router.push("/settings/certificates")}
+      onPress={() => router.navigate("/settings/certificates")}
     />
   );
 }

@@ -72,7 +72,7 @@ export function SignSheet({ jobs, isOpen, onClose, onSigned }: SignSheetProps): 
 
   function openCertificateSettings(): void {
     closeSheet();
-    runAfterDismissal(() => router.push("/settings/certificates"));
+    runAfterDismissal(() => router.navigate("/settings/certificates"));
   }
 
   return (

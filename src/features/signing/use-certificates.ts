@@ -3,6 +3,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import type { CertStore, CertStoreAccount, SigningCertificate } from "@/platform/cert-store";
 import { useAdapters, useAppSelector, useSyncClient } from "@/state/app-state-provider";
+import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import { selectAccount } from "@/sync/session/account-slice";
 import type { RootState } from "@/sync/store";
 import type { SyncClient } from "@/sync/sync-client";
@@ -22,7 +23,7 @@ export function selectHasProviderLicence(state: RootState): boolean {
   return selectAccount(state)?.hasProviderLicence ?? false;
 }
 
-function getCertStoreAccount(state: RootState): CertStoreAccount {
+function selectCertStoreAccount(state: RootState): CertStoreAccount {
   return {
     accountId: selectAccountId(state),
     hasProviderLicence: selectHasProviderLicence(state),
@@ -35,7 +36,7 @@ export function useCertStore(): CertStore {
   const adapters = useAdapters();
   const certStore =
     certStores.get(client) ??
-    adapters.createCertStore(() => getCertStoreAccount(client.store.getState()));
+    adapters.createCertStore(() => selectCertStoreAccount(client.store.getState()));
   certStores.set(client, certStore);
   return certStore;
 }
@@ -46,6 +47,7 @@ export function useCertificates(): UseQueryResult<SigningCertificate[]> {
   const accountId = useAppSelector(selectAccountId);
   const hasProviderLicence = useAppSelector(selectHasProviderLicence);
   const syncedCertificates = useAppSelector(selectCertificates);
+  const isLoaded = useAppSelector(selectIsReplicaLoaded);
   return useQuery({
     queryKey: [
       CERTIFICATES_QUERY_KEY,
@@ -54,6 +56,7 @@ export function useCertificates(): UseQueryResult<SigningCertificate[]> {
       [...syncedCertificates.values()],
     ],
     queryFn: () => certStore.list(),
+    enabled: isLoaded,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

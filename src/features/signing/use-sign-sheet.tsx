@@ -1,9 +1,9 @@
 import { useState } from "react";
 import type { ReactNode } from "react";
 
+import { useOfferUndo } from "@/features/sync-status/use-offer-undo";
 import { useTranslation } from "@/i18n";
 import { useSyncClient } from "@/state/app-state-provider";
-import { UNDO_PERIOD_MS } from "@/sync/outbox/outbox-item";
 import type { OutboxItem } from "@/sync/outbox/outbox-item";
 import type { LocalDocument } from "@/sync/views/local-rows";
 import { selectDocuments } from "@/sync/views/row-selectors";
@@ -27,6 +27,7 @@ export function useSignSheet({ onSigned }: { onSigned?: () => void } = {}): Sign
   const { t } = useTranslation();
   const client = useSyncClient();
   const showSnackbar = useShowSnackbar();
+  const offerUndo = useOfferUndo();
   const [request, setRequest] = useState<{ key: number; jobs: SigningJob[] } | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -38,18 +39,9 @@ export function useSignSheet({ onSigned }: { onSigned?: () => void } = {}): Sign
     setIsOpen(true);
   }
 
-  function undoSigning(items: OutboxItem[]): void {
-    client.outbox.undoItems(items.map(({ id }) => id)).then(
-      (isUndone) =>
-        showSnackbar({ message: t(isUndone ? "signing.undone" : "signing.undoTooLate") }),
-      () => showSnackbar({ message: t("common.saveFailed") }),
-    );
-  }
-
   function reportSigned(items: OutboxItem[]): void {
     setIsOpen(false);
-    const action = { label: t("common.undo"), onPress: () => undoSigning(items) };
-    showSnackbar({ message: t("signing.signed"), action, durationMs: UNDO_PERIOD_MS });
+    offerUndo(t("signing.signed"), items);
     onSigned?.();
   }
 

@@ -3,8 +3,8 @@ import { z } from "zod";
 
 import type { SignatureKind } from "@/api/generated/types.gen";
 import { zSignatureKind } from "@/api/generated/zod.gen";
+import { useReportError } from "@/features/sync-status/use-show-error";
 import type { SigningCertificate } from "@/platform/cert-store";
-import { useAdapters } from "@/state/app-state-provider";
 import { useStoredValue } from "@/state/use-stored-value";
 import { defineStoredValue } from "@/sync/stored-values/definitions";
 
@@ -28,16 +28,14 @@ type SigningChoiceState = {
 export function useSigningChoice(
   usableCertificates: readonly SigningCertificate[],
 ): SigningChoiceState {
-  const { crashReporter } = useAdapters();
+  const reportError = useReportError();
   const [lastChoice, setLastChoice] = useStoredValue(lastChoiceValue);
   const [kind, setKind] = useState(lastChoice.kind);
   const [thumbprint, setThumbprint] = useState(lastChoice.thumbprint);
   const certificate =
     usableCertificates.find((entry) => entry.thumbprint === thumbprint) ?? usableCertificates[0];
   function rememberChoice(): void {
-    setLastChoice({ kind, thumbprint: certificate?.thumbprint ?? null }).catch((error: unknown) =>
-      crashReporter.reportError(error),
-    );
+    setLastChoice({ kind, thumbprint: certificate?.thumbprint ?? null }).catch(reportError);
   }
   return { kind, certificate, setKind, setThumbprint, rememberChoice };
 }

@@ -30,7 +30,7 @@ export function RelatedTaskRow({ summary, icon }: RelatedTaskRowProps): ReactEle
       subtitle={`${getName(authorId)} · ${t(isFailed ? "sync.failed" : `taskRoute.states.${status}`)}`}
       subtitleColor={isFailed ? "danger" : "textSecondary"}
       trailing={task && <Icon icon={ArrowRight01Icon} size={20} color="textSecondary" />}
-      onPress={task && (() => router.push(`/task/${id}`))}
+      onPress={task && (() => router.navigate(`/task/${id}`))}
     />
   );
 }

@@ -4,6 +4,7 @@ import { z } from "zod";
 import type { CreateTaskRequest } from "@/api/generated/types.gen";
 import { zAttachmentRef, zTaskKind, zTaskRouting } from "@/api/generated/zod.gen";
 import { defineStoredCollection } from "@/sync/stored-values/definitions";
+import type { SyncClient } from "@/sync/sync-client";
 import { selectTasks } from "@/sync/views/row-selectors";
 
 export type TaskValues = CreateTaskRequest["payload"];
@@ -48,6 +49,17 @@ export const selectTaskDrafts = createSelector(
       .sort((first, second) => (first.updatedAt > second.updatedAt ? -1 : 1)),
 );
 
-export function isBlankDraft({ subject, body, performerIds, attachmentRefs }: TaskValues): boolean {
+/** Null or blank `values` remove the draft. */
+export function writeTaskDraft(
+  { storedValues }: SyncClient,
+  { id, values, nowMs }: { id: string; values: TaskValues | null; nowMs: number },
+): Promise<void> {
+  if (values === null || isBlankDraft(values))
+    return storedValues.removeEntry(taskDraftCollection, id);
+  const updatedAt = new Date(nowMs).toISOString();
+  return storedValues.setEntry(taskDraftCollection, id, { values, updatedAt });
+}
+
+function isBlankDraft({ subject, body, performerIds, attachmentRefs }: TaskValues): boolean {
   return `${subject}${body}`.trim() === "" && performerIds.length + attachmentRefs.length === 0;
 }

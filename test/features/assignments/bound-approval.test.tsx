@@ -67,10 +67,41 @@ it("holds the approval until the user reviews a document that a pull changed", a
   app.gateway.store.upsertRows({ documents: [revisedDocument] });
   await app.syncNow();
 
-  expect(await screen.findByText(/“Supply contract” has just been changed/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/“Supply contract” has changed since you saw it/),
+  ).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled();
   await pressButton("Review");
   await expectApprovalOf(app, revisedDocument);
+});
+
+describe("when the document changes after the user has left the assignment", () => {
+  async function reviseAfterLeaving() {
+    const app = await openApproval();
+    await app.restart();
+    app.gateway.store.upsertRows({ documents: [revisedDocument] });
+    await app.syncNow();
+    return app;
+  }
+
+  it("refuses a swipe", async () => {
+    const app = await reviseAfterLeaving();
+
+    fireEvent(await findRow("Severstroy"), "accessibilityAction", {
+      nativeEvent: { actionName: "decide" },
+    });
+
+    expect(await screen.findByText(/has changed since you saw it/)).toBeOnTheScreen();
+    expect(listDecisions(app)).toEqual([]);
+  });
+
+  it("asks for a review when the assignment is opened again", async () => {
+    await reviseAfterLeaving();
+
+    fireEvent.press(await findRow("Severstroy"));
+
+    expect(await screen.findByRole("button", { name: "Approve" })).toBeDisabled();
+  });
 });
 
 describe("after the gateway answers document_changed", () => {

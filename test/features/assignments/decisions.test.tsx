@@ -100,7 +100,7 @@ it("refuses a longer comment and names the limit", async () => {
 
   await pressButton("Approve");
 
-  expect(await screen.findAllByText(/up to 4000 characters/)).not.toHaveLength(0);
+  expect(await screen.findAllByText(/up to 4,000 characters/)).not.toHaveLength(0);
   expect(listDecisions(app)).toEqual([]);
 });
 

@@ -68,3 +68,15 @@ it("shows the parent chain and the attachments", async () => {
   expect(screen.getByText("Unknown colleague · In progress")).toBeOnTheScreen();
   expect(screen.getByText("Northwind Ltd")).toBeOnTheScreen();
 });
+
+it("shows the unsent comment of an assignment that left the device", async () => {
+  const app = await renderApp({ rows: { assignments: [assignment] }, path: PATH });
+  fireEvent.changeText(await screen.findByLabelText("Comment"), "Nearly done");
+  await app.syncNow();
+
+  app.gateway.store.deleteRow("assignments", assignment.id);
+  await app.syncNow();
+
+  expect(await screen.findByText("Assignment not found")).toBeOnTheScreen();
+  expect(screen.getByText(/Nearly done/)).toBeOnTheScreen();
+});

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildAssignment, buildDocument } from "../../../dev/fake-gateway/row-builders";
 import { buildCompletionAction, buildStartTaskAction } from "../../support/outbox-actions";
 import { renderApp } from "../../support/render-app";
+import { buildNewVersion } from "../../sync/action-builders";
 
 const assignment = buildAssignment({ subject: "Warehouse lease" });
 const contract = buildDocument({ name: "Supply contract" });
@@ -123,4 +124,32 @@ it("shows both values of a field that someone else changed", async () => {
   expect(
     await screen.findByText("Name: yours is “Supply deal”, the server has “Supply agreement”"),
   ).toBeOnTheScreen();
+});
+
+it("leads from a task with an inactive performer to its correction", async () => {
+  const app = await renderProfile();
+  app.gateway.refuseNextItem(422, "performer_inactive");
+  await app.client.outbox.enqueueActions([buildStartTaskAction("Audit")]);
+
+  fireEvent.press(await screen.findByRole("button", { name: "Review" }));
+
+  await waitFor(() => expect(app.getPathname()).toMatch(/^\/task\//));
+});
+
+it("shares the file of a version that the gateway refused", async () => {
+  const app = await renderProfile();
+  const version = await app.client.files.importFile({
+    fileName: "terms.txt",
+    bytes: new Uint8Array([65]),
+  });
+  app.gateway.refuseNextItem(403, "no_rights");
+  await app.client.outbox.enqueueActions([buildNewVersion(contract.id, { version })]);
+
+  fireEvent.press(await screen.findByRole("button", { name: "Save a copy of the file" }));
+
+  await waitFor(() =>
+    expect(app.adapters.externalApps.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ fileName: "terms.txt" }),
+    ),
+  );
 });

@@ -1,20 +1,18 @@
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
 import { type ReactElement, useState } from "react";
 
-import { useShowError } from "@/features/sync-status/use-show-error";
 import { useTranslation } from "@/i18n";
-import { useAppSelector, useSyncClient } from "@/state/app-state-provider";
+import { useAppSelector } from "@/state/app-state-provider";
 import { ConfirmDialog } from "@/ui/confirm-dialog";
 import { IconButton } from "@/ui/icon-button";
 
-import { selectTaskDrafts, taskDraftCollection } from "../task-drafts";
+import { selectTaskDrafts } from "../task-drafts";
 
-type DeleteDraftButtonProps = { id: string; onDeleted: () => void };
+type DeleteDraftButtonProps = { id: string; onDelete: () => void };
 
-export function DeleteDraftButton({ id, onDeleted }: DeleteDraftButtonProps): ReactElement {
+export function DeleteDraftButton({ id, onDelete }: DeleteDraftButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { storedValues } = useSyncClient();
-  const showError = useShowError();
+
   const [isConfirming, setIsConfirming] = useState(false);
   const hasDraft = useAppSelector((state) =>
     selectTaskDrafts(state).some((draft) => draft.id === id),
@@ -22,7 +20,7 @@ export function DeleteDraftButton({ id, onDeleted }: DeleteDraftButtonProps): Re
 
   function deleteDraft(): void {
     setIsConfirming(false);
-    storedValues.removeEntry(taskDraftCollection, id).then(onDeleted, showError);
+    onDelete();
   }
 
   return (

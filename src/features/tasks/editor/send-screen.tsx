@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { ReplicaGate } from "@/features/drafts/replica-gate";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 
 import { AttachmentsField } from "./attachments-field";
 import { selectSendValues, type SendParams } from "./initial-values";
 import { PerformersField } from "./performers-field";
-import { ReplicaGate } from "./replica-gate";
 import { TaskForm } from "./task-form";
 import { BodyField, SubjectField } from "./text-fields";
 

@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { ReplicaGate } from "@/features/drafts/replica-gate";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 import { selectTasks } from "@/sync/views/row-selectors";
@@ -12,7 +13,6 @@ import { type EditorParams, selectEditorValues } from "./initial-values";
 import { KindField } from "./kind-field";
 import { ParentField } from "./parent-field";
 import { PerformersField } from "./performers-field";
-import { ReplicaGate } from "./replica-gate";
 import { RoutingField } from "./routing-field";
 import { TaskForm } from "./task-form";
 import { BodyField, SubjectField } from "./text-fields";

@@ -2,22 +2,21 @@ import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement, ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { BarError } from "@/features/drafts/bar-error";
+import { useFormDraft } from "@/features/drafts/use-form-draft";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 import { ActionBar } from "@/ui/action-bar";
 import { Button } from "@/ui/button";
-import { ErrorText } from "@/ui/field";
 import { useAppForm } from "@/ui/form/use-app-form";
 import { ScreenHeader } from "@/ui/headers";
 import { Screen } from "@/ui/screen";
 import { FormBody } from "@/ui/screen-body";
 
-import type { TaskValues } from "../task-drafts";
+import { type TaskValues, writeTaskDraft } from "../task-drafts";
 import { DeleteDraftButton } from "./delete-draft-button";
 import { createTaskSchema } from "./task-schema";
-import { useDraftStorage } from "./use-draft-storage";
 import { useErrorScroll } from "./use-error-scroll";
-import { useLeaveGuard } from "./use-leave-guard";
 import { type SubmitIntent, useTaskSubmit } from "./use-task-submit";
 
 type FormField = {
@@ -45,21 +44,26 @@ export function TaskForm({
   fields,
 }: TaskFormProps): ReactElement {
   const { t } = useTranslation();
-  const { store } = useSyncClient();
+  const client = useSyncClient();
   const { clock, haptics } = useAdapters();
-  const drafts = useDraftStorage(id);
-  const { leaveDialog, leaveEditor } = useLeaveGuard(drafts.problem !== null);
-  const { hasStartFailed, submitTask, storeChange } = useTaskSubmit(id, drafts, leaveEditor);
+  const draft = useFormDraft((values: TaskValues | null) =>
+    writeTaskDraft(client, { id, values, nowMs: clock.getTimeMs() }),
+  );
+  const { hasStartFailed, submitTask } = useTaskSubmit(id, draft);
   const { scrollRef, recordFieldLayout, scrollToFields } = useErrorScroll();
 
   const form = useAppForm({
     defaultValues: initialValues,
     validationLogic: revalidateLogic(),
     validators: {
-      onDynamic: createTaskSchema(() => ({ t, state: store.getState(), nowMs: clock.getTimeMs() })),
+      onDynamic: createTaskSchema(() => ({
+        t,
+        state: client.store.getState(),
+        nowMs: clock.getTimeMs(),
+      })),
     },
     canSubmitWhenInvalid: true,
-    listeners: { onChange: ({ formApi }) => storeChange(formApi.state.values) },
+    listeners: { onChange: ({ formApi }) => void draft.storeDraft(formApi.state.values) },
     onSubmitMeta: intents[0],
     onSubmit: ({ value, meta }) => submitTask(value, meta),
     onSubmitInvalid({ formApi }) {
@@ -69,14 +73,21 @@ export function TaskForm({
       scrollToFields(names.filter((name) => !formApi.getFieldMeta(name)?.isValid));
     },
   });
-  const problem = hasStartFailed ? "startFailed" : drafts.problem;
 
   return (
     <Screen>
       <ScreenHeader
         title={title}
         navigation="close"
-        actions={<DeleteDraftButton id={id} onDeleted={leaveEditor} />}
+        actions={
+          <DeleteDraftButton
+            id={id}
+            onDelete={() => {
+              draft.closeDraft();
+              draft.leaveEditor();
+            }}
+          />
+        }
       />
       <FormBody ref={scrollRef}>
         {fields.map(({ name, control, isShown }) => (
@@ -93,11 +104,7 @@ export function TaskForm({
         ))}
       </FormBody>
       <ActionBar>
-        {problem !== null && (
-          <View style={styles.problem}>
-            <ErrorText message={t(`tasks.problems.${problem}`)} />
-          </View>
-        )}
+        <BarError message={hasStartFailed ? t("tasks.startFailed") : draft.errorMessage} />
         {intents.map((intent) => (
           <Button
             key={intent}
@@ -108,9 +115,9 @@ export function TaskForm({
           />
         ))}
       </ActionBar>
-      {leaveDialog}
+      {draft.leaveDialog}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: "none" }, problem: { width: "100%" } });
+const styles = StyleSheet.create({ hidden: { display: "none" } });

@@ -1,8 +1,8 @@
 import type { z } from "zod";
 
 import { LIMITS } from "@/api/limits";
+import { getLengthError } from "@/features/drafts/length-error";
 import type { TFunction } from "@/i18n";
-import { getTextLength } from "@/lib/text-length";
 import type { RootState } from "@/sync/store";
 import type { LocalTask } from "@/sync/views/local-rows";
 import { selectDocuments, selectEmployees, selectTasks } from "@/sync/views/row-selectors";
@@ -17,11 +17,6 @@ export function canHaveSubtask({ ancestors }: LocalTask): boolean {
   return ancestors.length < LIMITS.subtaskDepth;
 }
 
-function checkLength(text: string, limit: number, t: TFunction): string | null {
-  const length = getTextLength(text);
-  return length > limit ? t("tasks.errors.tooLong", { limit, length }) : null;
-}
-
 /** Each rule returns its field's error message, or null. */
 const RULES = {
   parentTaskId({ parentTaskId }, { t, state }) {
@@ -31,9 +26,9 @@ const RULES = {
   },
   subject({ subject }, { t }) {
     if (subject.trim() === "") return t("tasks.errors.noSubject");
-    return checkLength(subject, LIMITS.taskSubjectLength, t);
+    return getLengthError(subject, LIMITS.taskSubjectLength, t);
   },
-  body: ({ body }, { t }) => checkLength(body, LIMITS.taskBodyLength, t),
+  body: ({ body }, { t }) => getLengthError(body, LIMITS.taskBodyLength, t),
   performerIds({ performerIds }, { t, state }) {
     const { length } = performerIds;
     const limit = LIMITS.performerCount;

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 
+import type { FormDraft } from "@/features/drafts/use-form-draft";
 import { useReportError } from "@/features/sync-status/use-show-error";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
@@ -8,18 +9,15 @@ import { useShowSnackbar } from "@/ui/snackbar";
 
 import type { TaskValues } from "../task-drafts";
 import { startTask } from "./start-task";
-import type { DraftStorage } from "./use-draft-storage";
 
 export type SubmitIntent = "start" | "send" | "saveDraft";
 
 type TaskSubmit = {
   hasStartFailed: boolean;
   submitTask: (values: TaskValues, intent: SubmitIntent) => Promise<void>;
-  /** Stores the draft, unless a late keystroke would bring back one that was just started. */
-  storeChange: (values: TaskValues) => void;
 };
 
-export function useTaskSubmit(id: string, drafts: DraftStorage, onDone: () => void): TaskSubmit {
+export function useTaskSubmit(id: string, draft: FormDraft<TaskValues>): TaskSubmit {
   const { t } = useTranslation();
   const client = useSyncClient();
   const { haptics } = useAdapters();
@@ -37,7 +35,7 @@ export function useTaskSubmit(id: string, drafts: DraftStorage, onDone: () => vo
       setHasStartFailed(true);
       return false;
     }
-    drafts.removeDraft().catch(reportError);
+    draft.closeDraft();
     return true;
   }
 
@@ -45,21 +43,17 @@ export function useTaskSubmit(id: string, drafts: DraftStorage, onDone: () => vo
     if (isSubmittedRef.current) return;
     isSubmittedRef.current = true;
     const isDraft = intent === "saveDraft";
-    const isStored = await (isDraft ? drafts.storeDraft(values) : queueTask(values));
+    const isStored = await (isDraft ? draft.storeDraft(values) : queueTask(values));
     isSubmittedRef.current = isStored;
     haptics.playFeedback(isStored ? "success" : "error");
     if (!isStored) return;
-    onDone();
-    const openAction = { label: t("tasks.open"), onPress: () => router.push(`/task/${id}`) };
+    draft.leaveEditor();
+    const openAction = { label: t("tasks.open"), onPress: () => router.navigate(`/task/${id}`) };
     showSnackbar({
       message: t(`tasks.submitted.${intent}`),
       action: isDraft ? undefined : openAction,
     });
   }
 
-  function storeChange(values: TaskValues): void {
-    if (!isSubmittedRef.current) void drafts.storeDraft(values);
-  }
-
-  return { hasStartFailed, submitTask, storeChange };
+  return { hasStartFailed, submitTask };
 }

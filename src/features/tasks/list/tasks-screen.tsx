@@ -1,30 +1,23 @@
 import Task01Icon from "@hugeicons/core-free-icons/Task01Icon";
-import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { useTranslation } from "@/i18n";
 import { useAppSelector } from "@/state/app-state-provider";
 import { selectTasks } from "@/sync/views/row-selectors";
 import { EmptyState } from "@/ui/empty-state";
 import { ListDetailLayout } from "@/ui/list-detail-layout";
-import { useIsWide } from "@/ui/use-is-wide";
+import { useDetailPane } from "@/ui/use-detail-pane";
 
 import { TaskDetail } from "../detail/task-detail";
 import { TaskListPane } from "./task-list-pane";
 
 export function TasksScreen(): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWide();
-  const [detailId, setDetailId] = useState<string | null>(null);
-  const detailTask = useAppSelector((state) => selectTasks(state).get(detailId ?? ""));
+  const pane = useDetailPane((id: string) => `/task/${id}`);
+  const detailTask = useAppSelector((state) => selectTasks(state).get(pane.target ?? ""));
   return (
     <ListDetailLayout
-      list={
-        <TaskListPane
-          highlightedId={isWide ? detailId : null}
-          onOpen={(id) => (isWide ? setDetailId(id) : router.navigate(`/task/${id}`))}
-        />
-      }
+      list={<TaskListPane highlightedId={pane.target} onOpen={pane.openDetail} />}
       detail={
         detailTask ? (
           <TaskDetail id={detailTask.id} />

@@ -19,7 +19,6 @@ export const assignments = {
     waiting: "In progress",
   },
   decidedCount: "{{status}}: {{count}}",
-  undoTooLate: "Already sent, so it cannot be undone.",
   withdrawnHint: "The task has ended, so nothing more is needed from you.",
   comment: {
     label: "Comment",
@@ -27,14 +26,13 @@ export const assignments = {
     labels: { rejected: "Reason for rejection", forwarded: "Comment for the recipient" },
     reasonPlaceholder: "What should the author change?",
     required: "Add a comment to reject",
-    tooLong: "A comment can have up to {{limit}} characters. This one has {{length}}.",
     unsent: "Your comment was not sent:",
   },
   confirm: { rejected: "Reject with this comment", forwarded: "Forward with this comment" },
   rejectTitle: "Reject the assignment",
   forwardPickerTitle: "Forward to",
   forwardTitle: "Forward to {{name}}",
-  documentChanged: "“{{name}}” has just been changed. Review it before you decide.",
+  documentChanged: "“{{name}}” has changed since you saw it. Review it before you decide.",
   waitingForDocuments: "You can decide once the attached documents reach this device.",
   missing: {
     notFound: "Assignment not found",

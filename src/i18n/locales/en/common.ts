@@ -15,5 +15,6 @@ export const common = {
   save: "Save",
   saveFailed: "Could not save on this device. Free up some space and try again.",
   showPassword: "Show password",
+  tooLong: "Use up to {{limit, number}} characters. There are {{length, number}} now.",
   undo: "Undo",
 } as const;

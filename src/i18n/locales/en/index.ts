@@ -21,3 +21,4 @@ export { documents } from "./documents";
 export { tasks } from "./tasks";
 export { search } from "./search";
 export { security } from "./security";
+export { drafts } from "./drafts";

@@ -1,6 +1,7 @@
 export const profile = {
   title: "Profile",
   syncNow: "Sync now",
+  saveCopy: "Save a copy of the file",
   retryAll: "Retry all",
   showMore: "Show more ({{remainingCount}})",
   allSynced: "Everything is synced",

@@ -28,8 +28,6 @@ export const signing = {
   setUp: "Set up",
   listFailed: "Could not read the certificates",
   signed: "Signature saved",
-  undone: "Signature cancelled",
-  undoTooLate: "The signature has already been sent",
 
   pendingBadge: "Signature pending",
   signatures: "Signatures",

@@ -8,6 +8,8 @@ export const sync = {
   signIn: "Sign in",
   show: "Show",
 
+  undone: "Undone",
+  undoTooLate: "Already sent, so it cannot be undone.",
   comment: "Your comment: “{{comment}}”",
   documentChanged: "“{{name}}” changed after you reviewed it",
   performerInactive: "{{name}} no longer works here",

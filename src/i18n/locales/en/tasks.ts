@@ -74,9 +74,6 @@ export const tasks = {
     deleteDraft: "Delete draft",
     deleteDraftTitle: "Delete this draft?",
     deleteDraftMessage: "What you entered will be lost.",
-    leaveTitle: "Leave without saving?",
-    leaveMessage: "The draft is not saved, so your latest changes will be lost.",
-    leave: "Leave",
   },
   routings: { parallel: "All at once", sequential: "In turn" },
   routingHints: {
@@ -92,15 +89,10 @@ export const tasks = {
   },
   intents: { start: "Start", send: "Send", saveDraft: "Save draft" },
   submitted: { start: "Task started", send: "Task created", saveDraft: "Draft saved" },
-  problems: {
-    startFailed:
-      "The task was not started: this device could not save it. Free up some space and try again.",
-    writeFailed: "The draft is not saved. Free up some space on this device.",
-    tooLong: "The text is too long to keep as a draft. Shorten it.",
-  },
+  startFailed:
+    "The task was not started: this device could not save it. Free up some space and try again.",
   errors: {
     noSubject: "Enter a subject",
-    tooLong: "Use up to {{limit, number}} characters. There are {{length, number}} now.",
     noPerformer: "Add a performer",
     tooManyPerformers: "Choose up to {{limit}} performers. There are {{length}} now.",
     inactivePerformer: "{{name}} no longer works here. Choose someone else.",

@@ -27,7 +27,6 @@ export const assignments: Translation<typeof english> = {
     waiting: "В работе",
   },
   decidedCount: "{{status}}: {{count}}",
-  undoTooLate: "Уже отправлено, отменить нельзя.",
   withdrawnHint: "Работа по задаче закончена, от вас больше ничего не требуется.",
   comment: {
     label: "Комментарий",
@@ -35,7 +34,6 @@ export const assignments: Translation<typeof english> = {
     labels: { rejected: "Причина отклонения", forwarded: "Комментарий для исполнителя" },
     reasonPlaceholder: "Что автору нужно изменить?",
     required: "Чтобы отклонить, добавьте комментарий",
-    tooLong: "В комментарии может быть до {{limit}} символов, а сейчас {{length}}.",
     unsent: "Ваш комментарий не отправлен:",
   },
   confirm: {
@@ -45,7 +43,7 @@ export const assignments: Translation<typeof english> = {
   rejectTitle: "Отклонить задание",
   forwardPickerTitle: "Кому переадресовать",
   forwardTitle: "Переадресовать: {{name}}",
-  documentChanged: "Документ «{{name}}» только что изменился. Посмотрите его перед решением.",
+  documentChanged: "Документ «{{name}}» изменился. Посмотрите его ещё раз перед решением.",
   waitingForDocuments: "Принять решение можно, когда вложенные документы появятся на устройстве.",
   missing: {
     notFound: "Задание не найдено",

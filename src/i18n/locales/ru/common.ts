@@ -18,5 +18,6 @@ export const common: Translation<typeof english> = {
   save: "Сохранить",
   saveFailed: "Не удалось сохранить на устройстве. Освободите место и повторите.",
   showPassword: "Показать пароль",
+  tooLong: "Не больше {{limit, number}} символов. Сейчас {{length, number}}.",
   undo: "Отменить",
 };

@@ -4,7 +4,7 @@ import type { inbox as english } from "../en/inbox";
 export const inbox: Translation<typeof english> = {
   title: "Входящие",
   filterLabel: "Какие задания показать",
-  filters: { active: "Активные", new: "Новые", inProgress: "В работе", done: "Готово" },
+  filters: { active: "Активные", new: "Новые", inProgress: "В работе", done: "Выполненные" },
   groups: { today: "Сегодня", overdue: "Просрочено", later: "Позже" },
   sort: {
     title: "Сортировка",

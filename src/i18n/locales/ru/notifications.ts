@@ -5,7 +5,7 @@ export const notifications: Translation<typeof english> = {
   channelName: "Задания и уведомления",
   events: {
     assigned: "Новое задание",
-    taskCompleted: "Задача выполнена",
+    taskCompleted: "Задача завершена",
     taskRejected: "Задача отклонена",
     taskAborted: "Задача прекращена: исполнитель недоступен",
     assignmentForwarded: "Задание переадресовано",
@@ -32,13 +32,13 @@ export const notifications: Translation<typeof english> = {
     unreadTitle_many: "Уведомления, {{count}} непрочитанных",
     unreadTitle_other: "Уведомления, {{count}} непрочитанного",
     unread: "Не прочитано",
-    markAllRead: "Прочитать все",
+    markAllRead: "Отметить все как прочитанные",
     emptyTitle: "Уведомлений нет",
     emptyMessage: "Здесь появятся результаты ваших задач и объявления компании.",
   },
   permission: {
     title: "Оповещения выключены.",
-    message: "Новые задания вы увидите, только открыв Paraph.",
+    message: "Новые задания вы увидите, только открыв Параф.",
     turnOn: "Включить",
   },
   settings: {
@@ -49,6 +49,6 @@ export const notifications: Translation<typeof english> = {
     reminder: "Напоминание о сроке",
     reminderOptions: { off: "Не напоминать", hour: "За час", day: "За сутки" },
     deliveryHint:
-      "Пока Paraph открыт, оповещения приходят сразу. Когда он закрыт, телефон проверяет их время от времени, не чаще раза в 15 минут.",
+      "Пока Параф открыт, оповещения приходят сразу. Когда он закрыт, телефон проверяет их время от времени, не чаще раза в 15 минут.",
   },
 };

@@ -6,7 +6,7 @@ export const people: Translation<typeof english> = {
   search: "Имя, должность или отдел",
   recent: "Недавние",
   everyone: "Все сотрудники",
-  noMatches: "Никого не нашли",
+  noMatches: "Сотрудники не найдены",
   noMatchesHint: "Проверьте написание или введите фамилию либо отдел.",
   emptyHint: "Сотрудники появятся здесь после синхронизации.",
 };

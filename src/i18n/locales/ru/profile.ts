@@ -4,6 +4,7 @@ import type { profile as english } from "../en/profile";
 export const profile: Translation<typeof english> = {
   title: "Профиль",
   syncNow: "Обновить",
+  saveCopy: "Сохранить копию файла",
   retryAll: "Повторить все",
   showMore: "Показать ещё ({{remainingCount}})",
   allSynced: "Всё отправлено",
@@ -26,7 +27,7 @@ export const profile: Translation<typeof english> = {
   signOut: {
     label: "Выйти",
     title: "Выйти из учётной записи?",
-    message: "Загруженные документы, черновики и ключи подписи будут удалены с этого устройства.",
+    message: "Скачанные файлы, черновики и ключи подписи будут удалены с этого устройства.",
     unsynced_one: "{{count}} изменение не отправлено и будет потеряно.",
     unsynced_few: "{{count}} изменения не отправлены и будут потеряны.",
     unsynced_many: "{{count}} изменений не отправлены и будут потеряны.",

@@ -11,6 +11,8 @@ export const sync: Translation<typeof english> = {
   signIn: "Войти",
   show: "Показать",
 
+  undone: "Отменено",
+  undoTooLate: "Уже отправлено, отменить нельзя.",
   comment: "Ваш комментарий: «{{comment}}»",
   documentChanged: "Документ «{{name}}» изменился после того, как вы его просмотрели",
   performerInactive: "{{name}} больше не работает",
@@ -38,7 +40,8 @@ export const sync: Translation<typeof english> = {
     gatewayFailure: "Ошибка сервера.",
     deviceFailure: "Не удалось обновить данные.",
     workIsKept: "Ваша работа сохранена на устройстве",
-    contactAdministrator: "Обмен приостановлен, ваша работа сохранена. Обратитесь к администратору",
+    contactAdministrator:
+      "Синхронизация приостановлена, ваша работа сохранена. Обратитесь к администратору",
     checkStorage: "Проверьте, есть ли на устройстве свободное место",
     serverRestored: "Сервер восстановлен из резервной копии.",
     checkRecentWork: "Проверьте, на месте ли ваши последние действия",

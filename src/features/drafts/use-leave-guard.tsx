@@ -6,7 +6,10 @@ import { useTranslation } from "@/i18n";
 import { ConfirmDialog } from "@/ui/confirm-dialog";
 import { goBack } from "@/ui/go-back";
 
-type LeaveGuard = { leaveDialog: ReactElement; leaveEditor: () => void };
+export type LeaveGuard = {
+  leaveDialog: ReactElement;
+  leaveEditor: (navigate?: () => void) => void;
+};
 
 /** Asks before any way back loses input. `leaveEditor` closes the screen without the question. */
 export function useLeaveGuard(hasUnsavedInput: boolean): LeaveGuard {
@@ -21,17 +24,17 @@ export function useLeaveGuard(hasUnsavedInput: boolean): LeaveGuard {
   });
 
   return {
-    leaveEditor() {
+    leaveEditor(navigate = goBack) {
       isLeavingRef.current = true;
-      goBack();
+      navigate();
     },
     leaveDialog: (
       <ConfirmDialog
         isOpen={blockedAction !== null}
         isDestructive
-        title={t("tasks.editor.leaveTitle")}
-        message={t("tasks.editor.leaveMessage")}
-        confirmLabel={t("tasks.editor.leave")}
+        title={t("drafts.leaveTitle")}
+        message={t("drafts.leaveMessage")}
+        confirmLabel={t("drafts.leave")}
         onCancel={() => setBlockedAction(null)}
         onConfirm={() => {
           setBlockedAction(null);
