@@ -37,6 +37,7 @@ export function createSyncScheduler(
   let activeRuns: Promise<RunOutcome | null> | null = null;
   let request: { skipsBackoff: boolean } | null = null;
   let abortController = new AbortController();
+  let stoppingTaskCount = 0;
   let cancelTimer: (() => void) | undefined;
 
   function requestSync(trigger: SyncTrigger): Promise<RunOutcome | null> {
@@ -81,6 +82,7 @@ export function createSyncScheduler(
   }
 
   async function runWhileStopped(task: () => Promise<void>): Promise<void> {
+    stoppingTaskCount += 1;
     abortController.abort();
     cancelTimer?.();
     try {
@@ -88,7 +90,8 @@ export function createSyncScheduler(
       await task();
     } finally {
       request = null;
-      abortController = new AbortController();
+      stoppingTaskCount -= 1;
+      if (stoppingTaskCount === 0) abortController = new AbortController();
     }
   }
 

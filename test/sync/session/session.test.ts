@@ -97,3 +97,16 @@ it("refuses to sign in over an account that it cannot read", async () => {
 
   await expect(device.client.signIn(credentials)).rejects.toThrow("readable storage");
 });
+
+it("starts no sync during a sign-out when an overlapping stop ends first", async () => {
+  const { device } = await createSyncFixture();
+  let outcomeDuringSignOut;
+  device.client.onSignOut(async () => {
+    await device.client.stopSync();
+    outcomeDuringSignOut = await device.runSync();
+  });
+
+  await device.client.signOut();
+
+  expect(outcomeDuringSignOut).toBeNull();
+});
