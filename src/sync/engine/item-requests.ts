@@ -10,7 +10,7 @@ import { zReceipt, zStoredFile } from "@/api/generated/zod.gen";
 import { parseJsonOrText } from "@/api/parse-json";
 
 import { getContentPath } from "../files/content-path";
-import type { OutboxItem } from "../outbox/outbox-item";
+import { getIdempotencyKey, type OutboxItem } from "../outbox/outbox-item";
 import type { SyncAdapters } from "../sync-context";
 
 export type RunConnection = GatewayConnection & { signal: AbortSignal };
@@ -22,7 +22,7 @@ export async function postItem(connection: RunConnection, item: OutboxItem): Pro
       ? signWithServerCertificate({ ...options, body })
       : sendOutboxItem({ ...options, body }),
   );
-  if (receipt.itemId !== item.id) throw new GatewayError("unexpected_response");
+  if (receipt.itemId !== body.id) throw new GatewayError("unexpected_response");
   return receipt;
 }
 
@@ -63,8 +63,9 @@ function buildRequestBody(item: OutboxItem): OutboxRequest | SignRequest {
     nextAttemptAt: _nextAttemptAt,
     sentAt: _sentAt,
     isFileUploaded: _isFileUploaded,
+    renewedKey: _renewedKey,
     serverId: _serverId,
     ...body
   } = item;
-  return body;
+  return { ...body, id: getIdempotencyKey(item) };
 }

@@ -5,7 +5,7 @@ import { zCancelOutcome } from "@/api/generated/zod.gen";
 import { readConnection } from "../session/gateway-connection";
 import type { SyncContext } from "../sync-context";
 import { findDependants } from "./item-links";
-import { isLocallyCancellable } from "./outbox-item";
+import { getIdempotencyKey, isLocallyCancellable } from "./outbox-item";
 import { selectOutboxItems } from "./outbox-slice";
 import { deleteItems, updateItem } from "./outbox-storage";
 
@@ -38,7 +38,7 @@ export async function discardItem(context: SyncContext, id: string): Promise<Dis
   if (item === undefined || item.status === "confirmed") return "alreadyApplied";
 
   const { receipt } = await sendRequest(await readConnection(context), zCancelOutcome, (options) =>
-    cancelOutboxItem({ ...options, path: { id } }),
+    cancelOutboxItem({ ...options, path: { id: getIdempotencyKey(item) } }),
   );
   if (receipt) {
     await updateItem(context, id, (stored) => ({

@@ -29,6 +29,8 @@ export type DeliveryState = {
   /** Stored before the first request; from then on the gateway may have applied the item. */
   sentAt: string | null;
   isFileUploaded: boolean;
+  /** Replaces `id` in requests once the gateway has cancelled that id or the payload is corrected. */
+  renewedKey: string | null;
   serverId: string | null;
 };
 
@@ -45,8 +47,13 @@ export const UNSENT_STATE: DeliveryState = {
   nextAttemptAt: null,
   sentAt: null,
   isFileUploaded: false,
+  renewedKey: null,
   serverId: null,
 };
+
+export function getIdempotencyKey({ id, renewedKey }: OutboxItem): string {
+  return renewedKey ?? id;
+}
 
 export function isFailedItem({ status }: OutboxItem): boolean {
   return status === "exhausted" || status === "refused";

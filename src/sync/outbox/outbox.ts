@@ -19,6 +19,8 @@ export type Outbox = {
 };
 
 export function createOutbox(context: SyncContext, onChange: () => void): Outbox {
+  const { random } = context.adapters;
+
   async function notifyAfter<Result>(change: Promise<Result>): Promise<Result> {
     const result = await change;
     onChange();
@@ -36,6 +38,8 @@ export function createOutbox(context: SyncContext, onChange: () => void): Outbox
           lastError: null,
           errorDetails: {},
           nextAttemptAt: null,
+          // After a Discard whose answer was lost, the gateway refuses the old key for good.
+          renewedKey: item.lastError === "item_cancelled" ? random.createUuid() : item.renewedKey,
         })),
     );
   }
@@ -44,7 +48,8 @@ export function createOutbox(context: SyncContext, onChange: () => void): Outbox
     const replacement = await updateItem(context, id, ({ status, createdAt, sentAt }) => {
       if (status !== "refused")
         throw new Error(`Outbox item ${id} has status ${status}, not refused`);
-      return { ...action, ...UNSENT_STATE, id, createdAt, sentAt };
+      // Under the old key, a delayed copy of the refused request could confirm the correction.
+      return { ...action, ...UNSENT_STATE, id, createdAt, sentAt, renewedKey: random.createUuid() };
     });
     if (replacement === undefined) throw new Error(`Outbox item ${id} does not exist`);
   }

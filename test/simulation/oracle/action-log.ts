@@ -49,7 +49,8 @@ export class ActionLog {
 
   /** Learns the items' ids, also of those that were stored just before a kill. */
   observeItems(items: readonly OutboxItem[]) {
-    for (const item of items) this.recordsByItemId.set(item.id, this.getRecord(item));
+    for (const item of items)
+      this.recordsByItemId.set(item.renewedKey ?? item.id, this.getRecord(item));
   }
 
   getRecord({ title }: OutboxItem) {

@@ -1,3 +1,5 @@
+import { setMaxListeners } from "node:events";
+
 import { type AxiosAdapter, AxiosError, type GenericAbortSignal } from "axios";
 
 import type { Device } from "./device";
@@ -35,6 +37,8 @@ export function sendDeviceRequest(device: Device, { url, signal, ...parts }: Dev
     const respond = (response: HttpResponse) => killController.signal.aborted || resolve(response);
     const fail = () => killController.signal.aborted || reject(new AxiosError("No response"));
     if (device.isOffline || signal?.aborted) return fail();
+    // Any number of requests may listen to the signal of one sync.
+    if (signal instanceof EventTarget) setMaxListeners(0, signal);
     signal?.addEventListener?.("abort", fail);
 
     const { kind, delayStepCount = 0 } =
@@ -54,7 +58,6 @@ export function sendDeviceRequest(device: Device, { url, signal, ...parts }: Dev
       if (record?.refusalCount !== earlierRefusalCount) return void fail();
       if (kind === "duplicateRequest") await deliverRequest();
       const response = await deliverRequest();
-      signal?.removeEventListener?.("abort", fail);
       if (kind === "killDuringRequest") device.killApp();
       else if (kind === "lostResponse") fail();
       else if (kind === "errorAfterCommit") respond(buildResponse(502, "Bad Gateway"));
