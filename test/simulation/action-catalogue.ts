@@ -7,6 +7,7 @@ import * as queue from "./actions/queue-actions";
 import * as signatures from "./actions/signature-actions";
 import * as tasks from "./actions/task-actions";
 
+/** An action that is rarely on offer has a high weight, so that it takes its chances. */
 type WeightedActions = Record<string, [weight: number, prepareAction: PrepareAction]>;
 
 /** What a signed-in user does. The user waits for each result. */
@@ -19,8 +20,8 @@ export const USER_ACTIONS: WeightedActions = {
   startSubtask: [6, tasks.startSubtask],
   abortTask: [3, tasks.abortTask],
   createDocument: [6, documents.createDocument],
-  editFields: [18, documents.editFields],
-  addVersion: [12, documents.addVersion],
+  editFields: [24, documents.editFields],
+  addVersion: [20, documents.addVersion],
   deleteDocument: [3, documents.deleteDocument],
   markDocument: [7, documents.markDocument],
   fetchDocument: [3, documents.fetchDocument],
@@ -28,15 +29,18 @@ export const USER_ACTIONS: WeightedActions = {
   signDocument: [4, signatures.signDocument],
   signAssignment: [10, signatures.signAssignment],
   undo: [10, queue.undo],
-  discard: [12, queue.discard],
-  retry: [12, queue.retry],
-  resolveConflict: [16, queue.resolveConflict],
-  syncRepeatedly: [5, devices.syncRepeatedly],
-  signOut: [1, devices.signOut],
+  discardUnsentItem: [6, queue.discardUnsentItem],
+  discardRefusedItem: [8, queue.discardRefusedItem],
+  discardSentItem: [22, queue.discardSentItem],
+  retryRefusedItems: [8, queue.retryRefusedItems],
+  retryExhaustedItems: [40, queue.retryExhaustedItems],
+  resolveConflict: [60, queue.resolveConflict],
+  syncRepeatedly: [20, devices.syncRepeatedly],
+  signOut: [2, devices.signOut],
 };
 
 /** What a user does with or without a session. */
-export const SESSION_ACTIONS: WeightedActions = { signIn: [20, devices.signIn] };
+export const SESSION_ACTIONS: WeightedActions = { signIn: [40, devices.signIn] };
 
 /** What happens regardless of the user. */
 export const ENVIRONMENT_ACTIONS: WeightedActions = {
@@ -44,7 +48,7 @@ export const ENVIRONMENT_ACTIONS: WeightedActions = {
   advanceTime: [22, devices.advanceTime],
   setClock: [4, devices.setClock],
   disconnect: [6, devices.disconnect],
-  reconnect: [8, devices.reconnect],
+  reconnect: [14, devices.reconnect],
   killApp: [5, devices.killApp],
   expireSession: [3, gateway.expireSession],
   toggleProviderLicence: [1, gateway.toggleProviderLicence],

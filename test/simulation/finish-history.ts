@@ -4,8 +4,8 @@ import { selectFailedItems } from "@/sync/outbox/outbox-selectors";
 
 import { signIn } from "./actions/device-actions";
 import { discardItem } from "./actions/queue-actions";
-import { createActionContext, startUserOperation } from "./commands";
 import { checkGatewayState, checkReplica } from "./oracle/check-convergence";
+import { createActionContext, startUserOperation } from "./run-step";
 import type { Device } from "./runtime/device";
 import type { History } from "./runtime/history";
 import { buildEmployee } from "./setup/organisation";

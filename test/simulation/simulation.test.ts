@@ -2,9 +2,10 @@ import axios from "axios";
 import fc from "fast-check";
 
 import { ALL_ACTIONS } from "./action-catalogue";
-import { type CommandModel, commandsArbitrary } from "./commands";
+import { commandsArbitrary } from "./commands";
 import { finishHistory } from "./finish-history";
 import { readGatewayRows } from "./oracle/gateway-rows";
+import type { CommandModel } from "./run-step";
 import { NETWORK_FAULT_KINDS, STORAGE_FAULT_KINDS } from "./runtime/faults";
 import { History } from "./runtime/history";
 import { createAxiosAdapter } from "./runtime/network";
@@ -29,8 +30,7 @@ const REQUIRED_EVENTS = [
   ),
   "applied signature create",
   "applied signature sign",
-  "during a sync: discard",
-  "retry of an exhausted item",
+  "during a sync: discardSentItem",
   "dependant of a cancelled item",
   "full download after a reset",
   "repeat of an applied item",

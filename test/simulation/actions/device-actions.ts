@@ -15,10 +15,14 @@ export const receivePush: PrepareAction =
     void device.client.requestSync("push");
 
 /** Enough manual syncs to use up an item's attempts during an outage. */
-export const syncRepeatedly: PrepareAction = ({ device: { client, networkFault } }) => {
-  if (!networkFault) return undefined;
+export const syncRepeatedly: PrepareAction = ({ history, device, state }) => {
+  if (!state.outbox.some(({ status, attempts }) => status === "queued" && attempts > 0))
+    return undefined;
   return async () => {
+    const { client } = device;
     for (let count = 0; count < ATTEMPT_COUNT; count += 1) await client.requestSync("manual");
+    if (device.getState().outbox.some(({ attempts }) => attempts === ATTEMPT_COUNT))
+      history.recordEvent("outcome failed after five attempts", device);
   };
 };
 

@@ -15,8 +15,11 @@ function importUniqueFile({ history, device }: ActionContext) {
   return device.client.files.importFile({ fileName: "memo.txt", bytes });
 }
 
+/** Prefers the contract, which every employee may edit at first, so that edits collide. */
 function chooseEditableDocument({ state, chooseOne }: ActionContext) {
-  return chooseOne(listDocuments(state).filter(({ canEdit }) => canEdit));
+  const documents = listDocuments(state).filter(({ canEdit }) => canEdit);
+  const contract = documents.find(({ id }) => id === "contract");
+  return chooseOne([contract, contract, undefined]) ?? chooseOne(documents);
 }
 
 export const createDocument: PrepareAction = (context) => async () => {

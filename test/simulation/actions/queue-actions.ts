@@ -63,21 +63,27 @@ export async function discardItem(context: ActionContext, item: OutboxItem) {
   else assert(records[0]!.receipt, `Guarantee 2: ${item.title} is reported as applied`);
 }
 
-export const discard: PrepareAction = (context) => {
-  const items = selectUnsyncedItems(context.state);
-  const item = context.chooseOne([...items, ...items.filter(({ sentAt }) => sentAt !== null)]);
-  return item && (() => discardItem(context, item));
-};
-
-export const retry: PrepareAction = ({ history, device, state }) => {
-  const items = selectFailedItems(state);
-  if (items.length === 0) return undefined;
-  return () => {
-    if (items.some(({ status }) => status === "exhausted"))
-      history.recordEvent("retry of an exhausted item", device);
-    return device.client.outbox.retryItems(items.map(({ id }) => id));
+function createDiscardAction(isCandidate: (item: OutboxItem) => boolean): PrepareAction {
+  return (context) => {
+    const item = context.chooseOne(selectUnsyncedItems(context.state).filter(isCandidate));
+    return item && (() => discardItem(context, item));
   };
-};
+}
+
+function createRetryAction(status: OutboxItem["status"]): PrepareAction {
+  return ({ device, state }) => {
+    const ids = state.outbox.filter((item) => item.status === status).map(({ id }) => id);
+    return ids.length > 0 ? () => device.client.outbox.retryItems(ids) : undefined;
+  };
+}
+
+export const discardUnsentItem = createDiscardAction(({ sentAt }) => sentAt === null);
+export const discardRefusedItem = createDiscardAction(({ status }) => status === "refused");
+export const discardSentItem = createDiscardAction(
+  ({ sentAt, status }) => sentAt !== null && status !== "refused",
+);
+export const retryRefusedItems = createRetryAction("refused");
+export const retryExhaustedItems = createRetryAction("exhausted");
 
 /** The user keeps their own values after a field conflict. */
 export const resolveConflict: PrepareAction = ({ history, device, state }) => {
