@@ -23,12 +23,12 @@ function chooseEditableDocument({ state, chooseOne }: ActionContext) {
 }
 
 export const createDocument: PrepareAction = (context) => async () => {
-  const entityId = context.history.createLabel("document");
+  const entityId = context.history.createId();
   const payload = {
     typeId: DOCUMENT_TYPE_ID,
     name: entityId,
     fields: { summary: context.history.createLabel("value") },
-    versionId: context.history.createLabel("version"),
+    versionId: context.history.createId(),
     version: await importUniqueFile(context),
   };
   if (!context.device.getState().account) return;
@@ -53,7 +53,7 @@ export const addVersion: PrepareAction = (context) => {
   const document = chooseEditableDocument(context);
   if (!document) return undefined;
   return async () => {
-    const entityId = context.history.createLabel("version");
+    const entityId = context.history.createId();
     const payload = {
       documentId: document.id,
       baseVersionId: document.versions.at(-1)!.id,

@@ -44,7 +44,7 @@ function submitJob(context: ActionContext, job: SigningJob, shownDocuments: Show
     cmsByHash: serverCertificate
       ? null
       : new Map(hashes.map((hash) => [hash, signWithDeviceKey(context, hash)])),
-    createUuid: () => history.createLabel("signature"),
+    createUuid: () => history.createId(),
   });
   return submitActions(context, actions, { hasUndo: true, shownDocuments });
 }

@@ -24,7 +24,7 @@ function prepareStart(context: ActionContext, parentTaskId: string | null) {
     refId ? [{ kind: "document" as const, refId }] : [],
   );
   if (kind === "sign" && attachmentRefs.length === 0) return undefined;
-  const entityId = history.createLabel("task");
+  const entityId = history.createId();
   const payload = {
     parentTaskId,
     subject: entityId,

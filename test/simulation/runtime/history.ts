@@ -34,10 +34,16 @@ export class History {
     this.devices = baseline.deviceImages.map((image) => new Device(this, image));
   }
 
-  /** A unique text, so that each id, comment and value can be traced to one action. */
+  /** A unique text, so that each comment and value can be traced to one action. */
   createLabel(prefix: string) {
     this.labelCount += 1;
     return `${prefix}-${this.labelCount}`;
+  }
+
+  /** A UUID in the order of creation, so that sorting by id is repeatable. */
+  createId() {
+    this.labelCount += 1;
+    return `00000000-0000-4000-8000-${String(this.labelCount).padStart(12, "0")}`;
   }
 
   recordEvent(name: string, device?: Device, detail = "") {
