@@ -17,6 +17,7 @@ const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? DEFAULT_RUN_COUNT);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 /** The `path` that a failure prints. It replays that history alone. */
 const REPLAY_PATH = process.env.SIMULATION_PATH;
+const PROGRESS_INTERVAL = 50;
 const SETUP_TIMEOUT_MS = 600_000;
 const TIMEOUT_PER_HISTORY_MS = 60_000;
 
@@ -61,6 +62,9 @@ async function runHistory(
     await fc.asyncModelRun(() => ({ model: { lastDeviceIndex: 0 }, real: history }), commands);
     await finishHistory(history);
     statistics.countEvent("histories");
+    const passedCount = statistics.getCount("histories");
+    if (passedCount % PROGRESS_INTERVAL === 0)
+      process.stdout.write(`${passedCount} histories passed\n`);
   } catch (error) {
     process.stderr.write(`Trace of the failed history:\n${history.trace.join("\n")}\n`);
     throw error;
