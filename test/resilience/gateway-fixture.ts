@@ -10,6 +10,9 @@ import { stopProcess } from "../../dev/processes/node-process";
 import { findFreePort } from "../../dev/processes/ports";
 import { createDatabaseFromTemplate, createDatabaseName } from "../support/template-database";
 
+/** The smallest heap that docs/administration.md allows. */
+export const MEMORY_CAP_SETTINGS = { NODE_OPTIONS: "--max-old-space-size=512" };
+
 export type Installation = Awaited<ReturnType<typeof createInstallation>>;
 
 /** A database and a file directory, on which a test starts and stops gateway processes itself. */

@@ -1,6 +1,6 @@
 import ScanIcon from "@hugeicons/core-free-icons/ScanIcon";
 import { useState, type ReactElement } from "react";
-import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { useShowError } from "@/features/sync-status/use-show-error";
 import { useTranslation } from "@/i18n";
@@ -20,10 +20,11 @@ export function ScanCodeButton({
   const showError = useShowError();
   const [isOpen, setIsOpen] = useState(false);
   const [hasPermission, setHasPermission] = useState(false);
+  // A second button above the keyboard would cover the focused field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const closeScanner = (): void => setIsOpen(false);
 
   async function openScanner(): Promise<void> {
-    Keyboard.dismiss();
     setHasPermission(await camera.requestPermission());
     setIsOpen(true);
   }
@@ -36,12 +37,14 @@ export function ScanCodeButton({
 
   return (
     <>
-      <Button
-        variant="text"
-        icon={ScanIcon}
-        label={t("connect.setup.scan")}
-        onPress={() => void openScanner().catch(showError)}
-      />
+      {!isKeyboardVisible && (
+        <Button
+          variant="text"
+          icon={ScanIcon}
+          label={t("connect.setup.scan")}
+          onPress={() => void openScanner().catch(showError)}
+        />
+      )}
       <FullScreenModal isOpen={isOpen} title={t("connect.setup.title")} onClose={closeScanner}>
         <CodeScanner
           hasPermission={hasPermission}

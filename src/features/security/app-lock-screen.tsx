@@ -51,7 +51,7 @@ export function AppLockScreen(): ReactElement {
             tone="warning"
             message={t("security.noPasscode")}
             action={{
-              label: t("security.openSettings"),
+              label: t("security.setPasscode"),
               onPress: () => void openPasscodeSettings().catch(showError),
             }}
           />

@@ -21,7 +21,7 @@ export function LockLayout({ title, message, children, button }: LockLayoutProps
   return (
     <SideInsets>
       <Screen>
-        <ScreenBody contentContainerStyle={styles.body}>
+        <ScreenBody tabIndex={undefined} contentContainerStyle={styles.body}>
           <Logo />
           {title !== undefined && (
             <View style={styles.texts}>

@@ -3,7 +3,8 @@ export const security = {
   switchLabel: "Lock Paraph",
   switchHint: "Unlock with your face, fingerprint or device passcode",
   required: "Your administrator requires this",
-  noPasscode: "This device has no passcode. Set one to use the lock.",
+  noPasscode: "The lock needs a device passcode.",
+  setPasscode: "Set up",
   openSettings: "Open settings",
   effectsTitle: "While it is on",
   effects: {

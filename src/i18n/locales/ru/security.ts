@@ -6,7 +6,8 @@ export const security: Translation<typeof english> = {
   switchLabel: "Блокировать Параф",
   switchHint: "Вход по лицу, отпечатку или коду устройства",
   required: "Этого требует администратор",
-  noPasscode: "На устройстве нет кода блокировки. Задайте его, чтобы включить защиту.",
+  noPasscode: "Для блокировки нужен код устройства.",
+  setPasscode: "Задать",
   openSettings: "Открыть настройки",
   effectsTitle: "Когда блокировка включена",
   effects: {
