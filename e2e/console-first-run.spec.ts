@@ -96,6 +96,7 @@ test("an administrator sets up an empty gateway, enrols a phone and wipes it", a
   });
 
   await test.step("wipe the device", async () => {
+    await consolePage.getByRole("button", { name: "Menu" }).click();
     await consolePage.getByRole("link", { name: "Devices" }).click();
     await consolePage.getByRole("row", { name: "Анна Белова" }).getByRole("link").first().click();
     await consolePage.getByRole("link", { name: "Wipe" }).click();

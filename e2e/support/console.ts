@@ -1,6 +1,10 @@
 import type { Page } from "@playwright/test";
 
-import { DEMO_ACCOUNTS, DEMO_ADMINISTRATOR } from "../../dev/demo-organisation/accounts";
+import {
+  COLLEAGUE_ACCOUNTS,
+  DEMO_ACCOUNTS,
+  DEMO_ADMINISTRATOR,
+} from "../../dev/demo-organisation/accounts";
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
@@ -84,7 +88,7 @@ export async function visitConsolePages(
     await visitPath(path.replaceAll("/", "-"), path);
   }
   await submitForm(page, { name: "Vektor Group CA" });
-  await visitPath("certificates-issue", `certificates/issue?login=${login}`);
+  await visitPath("certificates-issue", `certificates/issue?login=${COLLEAGUE_ACCOUNTS.en.login}`);
   await submitForm(page);
   await inspectPage("certificates");
   await followLink("certificates-revoke", "[href$=revoke]");

@@ -4,7 +4,7 @@ import { setImmediate } from "node:timers/promises";
 import { parse } from "csv-parse";
 
 import { ImportFileError } from "./import-file-error.js";
-import { HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT } from "./import-limits.js";
+import { EXCEL_MAX_ROW_NUMBER, HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT } from "./import-limits.js";
 import { fileProblems } from "./import-problems.messages.js";
 import {
   type Column,
@@ -20,6 +20,8 @@ export type Encoding = (typeof ENCODINGS)[number];
 /** A one-column header fits all of them, so the one that values rarely contain is first. */
 const DELIMITERS = ["\t", ";", ",", "|"];
 const CHUNK_BYTES = 64 * 1024;
+
+type Layout = { delimiter: string; cellCount: number };
 
 function decodeText(file: Buffer, encoding: Encoding): string {
   try {
@@ -39,7 +41,7 @@ async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
 /** Stops after `maxRowCount` rows or at a quotation mark that is never closed. */
 async function parseRows(
   bytes: Buffer,
-  delimiter: string,
+  { delimiter, cellCount }: Layout,
   maxRowCount: number,
 ): Promise<{ rows: SheetRow[]; unclosedRowNumber?: number }> {
   const rows: SheetRow[] = [];
@@ -51,14 +53,19 @@ async function parseRows(
     ltrim: true,
     skip_records_with_error: true,
   });
-  let rowNumber = 0;
+  // csv-parse builds a costly error for each row whose length differs from the first row's. An
+  // empty row 0 of the header's length spares that in a file that starts with a title.
+  parser.write(`${delimiter.repeat(cellCount - 1)}\n`);
+  let rowNumber = -1;
   let unclosedRowNumber: number | undefined;
   // With these options an unclosed quotation mark is the only error left.
   parser.once("skip", () => {
-    unclosedRowNumber = parser.info.records + 1;
+    unclosedRowNumber = parser.info.records;
   });
   for await (const cells of Readable.from(splitIntoChunks(bytes)).pipe(parser)) {
     rowNumber += 1;
+    if (rowNumber > EXCEL_MAX_ROW_NUMBER)
+      throw new ImportFileError(fileProblems.tooManyRows, { limit: MAX_ROW_COUNT });
     if (hasText(cells)) rows.push({ rowNumber, cells });
     if (rows.length === maxRowCount) break;
   }
@@ -66,19 +73,19 @@ async function parseRows(
 }
 
 /** The delimiter is the one that splits a header row into the most cells. */
-async function findDelimiter(bytes: Buffer, columns: Column[]): Promise<string> {
+async function findLayout(bytes: Buffer, columns: Column[]): Promise<Layout> {
   const cellCounts: number[] = [];
   for (const delimiter of DELIMITERS) {
     const { rows } = await parseRows(
       bytes.subarray(0, CHUNK_BYTES),
-      delimiter,
+      { delimiter, cellCount: 1 },
       HEADER_SEARCH_ROW_COUNT,
     );
     cellCounts.push(findHeaderRow(rows, columns)?.cells.length ?? 0);
   }
   const maxCellCount = Math.max(...cellCounts);
   if (maxCellCount === 0) throw createMissingHeaderError(columns);
-  return DELIMITERS[cellCounts.indexOf(maxCellCount)];
+  return { delimiter: DELIMITERS[cellCounts.indexOf(maxCellCount)], cellCount: maxCellCount };
 }
 
 export async function readCsvRows(
@@ -88,10 +95,10 @@ export async function readCsvRows(
 ): Promise<SheetRow[]> {
   const bytes = Buffer.from(decodeText(file, encoding));
   if (bytes.includes(0)) throw new ImportFileError(fileProblems.wrongEncoding, { encoding });
-  const delimiter = await findDelimiter(bytes, columns);
+  const layout = await findLayout(bytes, columns);
   const { rows, unclosedRowNumber } = await parseRows(
     bytes,
-    delimiter,
+    layout,
     HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1,
   );
   if (unclosedRowNumber)

@@ -5,6 +5,7 @@ import { fromBufferPromise } from "yauzl";
 
 import { ImportFileError } from "./import-file-error.js";
 import {
+  EXCEL_MAX_ROW_NUMBER,
   HEADER_SEARCH_ROW_COUNT,
   MAX_ROW_COUNT,
   MAX_UNPACKED_BYTES,
@@ -13,7 +14,6 @@ import {
 import { fileProblems } from "./import-problems.messages.js";
 
 const MAX_CELL_COUNT = 20_000_000;
-const EXCEL_MAX_ROW_NUMBER = 1_048_576;
 const ROW_OR_CELL_TAG = /<(?:\w+:)?(row|c)\s(?:[^<>]*?\s)?r\s*=\s*["']([A-Z]*)([^"'<>]*)[^<>]*>/g;
 
 function getColumnNumber(letters: string): number {

@@ -113,6 +113,7 @@ progress::-moz-progress-bar {
 }
 .status::before {
   content: "";
+  flex: none;
   width: 8px;
   height: 8px;
   border-radius: 50%;
@@ -240,6 +241,9 @@ tbody tr:has(a.cell-title):hover {
   .figure strong {
     font-size: 18px;
     line-height: 24px;
+  }
+  .status {
+    white-space: normal;
   }
   thead {
     display: none;

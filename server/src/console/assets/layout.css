@@ -179,39 +179,46 @@ a {
   }
 }
 
+/* The menu is part of the sidebar in a wide window, and a popover in a narrow one. */
+@media (min-width: 900px) {
+  .menu {
+    display: contents;
+    color: inherit;
+  }
+  .sidebar .menu-button {
+    display: none;
+  }
+}
+
 @media (max-width: 899px) {
   body {
     flex-direction: column;
   }
   .sidebar {
     position: static;
-    flex-flow: row wrap;
+    flex-direction: row;
     justify-content: space-between;
-    gap: 12px 4px;
     width: auto;
     height: auto;
-    padding: 12px 8px;
+    padding: 8px 16px 8px 8px;
     border-right: 0;
     border-bottom: 1px solid var(--border);
   }
-  .sidebar nav {
-    order: 1;
-    flex: 0 0 100%;
-    flex-flow: row wrap;
-  }
-  .sidebar nav .icon,
-  .account-link .icon {
-    display: none;
-  }
-  .sidebar nav a {
-    min-height: var(--small-control-height);
+  .menu {
+    inset: 56px 16px auto auto;
+    width: 272px;
+    max-height: calc(100vh - 72px);
+    padding: 12px;
+    border: 1px solid var(--border);
+    border-radius: 28px;
+    background: var(--background);
+    color: inherit;
+    box-shadow: 0 8px 32px rgb(0 0 0 / 20%);
   }
   .account {
-    gap: 0;
-  }
-  .account-link {
-    width: auto;
-    max-width: 96px;
+    margin-top: 8px;
+    padding-top: 8px;
+    border-top: 1px solid var(--border);
   }
   .page {
     padding: 16px 16px 32px;

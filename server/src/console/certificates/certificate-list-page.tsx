@@ -18,9 +18,10 @@ export function shortenThumbprint(thumbprint: string): string {
 }
 
 function CertificateStatus({ revokedAt, validFrom, validTo }: CertificateSummary): VNode {
+  const { now } = usePage();
   if (revokedAt) return <Status tone="neutral" label={common.revoked} />;
-  if (validTo < new Date()) return <Status tone="danger" label={messages.expired} />;
-  return validFrom > new Date() ? (
+  if (validTo < now) return <Status tone="danger" label={messages.expired} />;
+  return validFrom > now ? (
     <Status tone="accent" label={messages.notYetValid} />
   ) : (
     <Status tone="success" label={messages.valid} />
@@ -28,7 +29,8 @@ function CertificateStatus({ revokedAt, validFrom, validTo }: CertificateSummary
 }
 
 function AuthorityStatus({ validTo, isIssuing }: { validTo: Date; isIssuing: boolean }): VNode {
-  if (validTo < new Date()) return <Status tone="danger" label={messages.expired} />;
+  const { now } = usePage();
+  if (validTo < now) return <Status tone="danger" label={messages.expired} />;
   return isIssuing ? (
     <Status tone="success" label={messages.issuing} />
   ) : (

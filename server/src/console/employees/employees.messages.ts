@@ -56,10 +56,13 @@ export const messages = {
   reassign: { en: "Reassign", ru: "Передать" },
   reassignTitle: { en: "Reassign open assignments", ru: "Передача открытых заданий" },
   successor: { en: "Who takes over", ru: "Кому передать" },
-  successorHint: { en: "An active employee’s login", ru: "Логин активного сотрудника" },
+  successorHint: {
+    en: "An active employee’s login. Nobody approves their own task, so approvals and signings that this person started are aborted.",
+    ru: "Логин активного сотрудника. Свою задачу согласовать нельзя, поэтому запущенные им согласования и подписания прекратятся.",
+  },
   optionalSuccessorHint: {
-    en: "An active employee’s login. If empty, each assignment goes to its task’s author, and the employee’s own tasks among them are aborted.",
-    ru: "Логин активного сотрудника. Если не указать, каждое задание получит автор задачи, а собственные задачи сотрудника из их числа прекратятся.",
+    en: "An active employee’s login; approvals and signings that they started themselves are aborted. If empty, all approvals and signings are aborted, and other assignments go to their authors.",
+    ru: "Логин активного сотрудника; запущенные им самим согласования и подписания прекратятся. Если не указать, прекратятся все согласования и подписания, а остальные задания получат авторы задач.",
   },
   unknownLogin: {
     en: "No active employee has this login",

@@ -33,6 +33,7 @@ export function formatQuery(query: TextMap): string {
 export class ConsolePage {
   readonly query: TextMap;
   readonly language: Language;
+  readonly now = new Date();
   /** The path below /console, without a leading slash. */
   readonly path: string;
   /** Before sign-in it is a random value that only anchors the CSRF token. */

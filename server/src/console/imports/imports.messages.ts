@@ -34,8 +34,8 @@ export const messages = {
   firstRows: { en: "First rows", ru: "Первые строки" },
   apply: { en: "Import all rows", ru: "Импортировать все строки" },
   deactivations: {
-    en: "Employees to be deactivated: {count}. Their open assignments go to the tasks’ authors.",
-    ru: "Будет отключено сотрудников: {count}. Их открытые задания получат авторы задач.",
+    en: "Employees to be deactivated: {count}. Approvals and signings that wait for them are aborted, and other assignments go to their authors. To avoid this, reassign their work first.",
+    ru: "Будет отключено сотрудников: {count}. Согласования и подписания, которые их ждут, прекратятся, а остальные задания получат авторы задач. Чтобы этого избежать, сначала передайте задания.",
   },
   ignoredColumns: {
     en: "These columns are not imported: {columns}.",

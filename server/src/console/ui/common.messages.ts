@@ -1,6 +1,7 @@
 export const common = {
   product: { en: "Paraph", ru: "Параф" },
   console: { en: "Paraph console", ru: "Консоль «Параф»" },
+  menu: { en: "Menu", ru: "Меню" },
   sections: { en: "Sections", ru: "Разделы" },
   skipToContent: { en: "Skip to content", ru: "Перейти к содержимому" },
   overview: { en: "Overview", ru: "Обзор" },

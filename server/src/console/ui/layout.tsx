@@ -23,25 +23,30 @@ function Sidebar(): VNode {
         <img src={buildUrl("assets/logo.svg")} alt="" width="32" height="32" />
         {t(common.product)}
       </a>
-      <nav aria-label={t(common.sections)}>
-        {SECTIONS.map((section) => (
-          <a
-            key={section.path}
-            href={buildUrl(section.path)}
-            aria-current={section.path === currentPath ? "page" : undefined}
-          >
-            <Icon shape={section.icon} />
-            {t(section.label)}
+      <button class="button menu-button" popovertarget="menu">
+        {t(common.menu)}
+      </button>
+      <div id="menu" class="menu" popover="auto">
+        <nav aria-label={t(common.sections)}>
+          {SECTIONS.map((section) => (
+            <a
+              key={section.path}
+              href={buildUrl(section.path)}
+              aria-current={section.path === currentPath ? "page" : undefined}
+            >
+              <Icon shape={section.icon} />
+              {t(section.label)}
+            </a>
+          ))}
+        </nav>
+        <div class="account">
+          <a class="account-link" href={buildUrl("account")}>
+            <Icon shape={UserCircleIcon} />
+            <span>{administratorLogin}</span>
           </a>
-        ))}
-      </nav>
-      <div class="account">
-        <a class="account-link" href={buildUrl("account")}>
-          <Icon shape={UserCircleIcon} />
-          <span>{administratorLogin}</span>
-        </a>
-        <LanguageLink fallbackPath={currentPath} />
-        <ActionButton path="sign-out" label={common.signOut} look="ghost small" />
+          <LanguageLink fallbackPath={currentPath} />
+          <ActionButton path="sign-out" label={common.signOut} look="ghost small" />
+        </div>
       </div>
     </header>
   );
