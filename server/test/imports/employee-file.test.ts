@@ -13,6 +13,13 @@ function readFile(content: string | Uint8Array) {
   return readEmployeeFile(Buffer.from(content), "utf-8");
 }
 
+/** One megabyte of zeros, whose central directory entry claims `declaredBytes`. */
+function buildArchive(declaredBytes: number) {
+  const archive = Buffer.from(zipSync({ "xl/a.xml": new Uint8Array(1024 * 1024) }));
+  archive.writeUInt32LE(declaredBytes, archive.indexOf("504b0102", "hex") + 24);
+  return archive;
+}
+
 it.each([
   ["commas", `${HEADER}anna,Анна Белова,"Склад, цех"`],
   ["semicolons, a BOM and CRLF", "\uFEFFlogin;name;department\r\nanna;Анна Белова;Склад, цех\r\n"],
@@ -66,11 +73,8 @@ it.each([
   ["no header", () => "a,A,IT", /login, name, department/],
   ["an unclosed quote", () => `${HEADER}a,"A,IT`, /row 2 is never closed/],
   ["200,001 rows", () => HEADER + "a,A,IT\n".repeat(200_001), /more than 200,000 rows/],
-  [
-    "a zip bomb",
-    () => zipSync({ "xl/a.xml": new Uint8Array(201 * 1024 * 1024) }, { level: 1 }),
-    /unpacks to more than 200 MB/,
-  ],
+  ["a zip bomb", () => buildArchive(201 * 1024 * 1024), /unpacks to more than 200 MB/],
+  ["a zip bomb that understates its size", () => buildArchive(100), /not a readable XLSX/],
   [
     "a very distant cell",
     () => zipSync({ "xl/a.xml": strToU8('<c r="XFD100000"><v>1</v></c>') }),

@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import { and, desc, eq, exists, ne, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, exists, inArray, ne, type SQL, sql } from "drizzle-orm";
 
 import { Database } from "../../database/database.js";
 import { loginSchema } from "../../employees/employees.schemas.js";
@@ -66,6 +66,14 @@ export class EmployeeLookupService {
     offset: number,
     limit: number,
   ): Promise<EmployeeSummary[]> {
+    // Skipping rows by id alone spares the session lookup for each of them.
+    const pageIds = this.database
+      .select({ id })
+      .from(employees)
+      .where(condition)
+      .orderBy(name, id)
+      .offset(offset)
+      .limit(limit);
     const liveSessions = this.database
       .select()
       .from(sessions)
@@ -83,9 +91,7 @@ export class EmployeeLookupService {
         hasOneTimePassword: sql<boolean>`${employees.oneTimePasswordHash} is not null`,
       })
       .from(employees)
-      .where(condition)
-      .orderBy(name, id)
-      .offset(offset)
-      .limit(limit);
+      .where(inArray(id, pageIds))
+      .orderBy(name, id);
   }
 }
