@@ -44,13 +44,26 @@ const config: ExpoConfig = {
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
+      "com.google.android.c2dm.permission.RECEIVE",
+      "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
     ],
   },
   plugins: [
     // Listed first, because mods run in reverse order and this one undoes part of a later plugin.
     "./plugins/without-remote-push.ts",
+    "./plugins/without-ios-backup.ts",
     ["./plugins/with-async-storage-size.ts", { sizeMegabytes: 1024 }],
-    ["./plugins/with-network-security.ts", { isHttpAllowed: isDevelopment }],
+    [
+      "./plugins/with-application-xml.ts",
+      { attribute: "dataExtractionRules", fileName: "data-extraction-rules.xml" },
+    ],
+    [
+      "./plugins/with-application-xml.ts",
+      {
+        attribute: "networkSecurityConfig",
+        fileName: `network-security-${isDevelopment ? "development" : "production"}.xml`,
+      },
+    ],
     ["expo-router", { sitemap: false }],
     "expo-background-task",
     [
@@ -62,7 +75,10 @@ const config: ExpoConfig = {
     ["expo-localization", { supportedLocales: ["en", "ru"] }],
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: "#1A1A1A" }],
     ["expo-local-authentication", { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
-    ["expo-secure-store", { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
+    [
+      "expo-secure-store",
+      { faceIDPermission: permissionTexts.NSFaceIDUsageDescription, configureAndroidBackup: false },
+    ],
     [
       "expo-camera",
       {
