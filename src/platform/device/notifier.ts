@@ -71,8 +71,9 @@ export function createDeviceNotifier(): Notifier {
 
 function convertPermission({
   granted,
-  status,
+  canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (granted) return "granted";
-  return status === Notifications.PermissionStatus.UNDETERMINED ? "undetermined" : "denied";
+  // From Android 13, `status` is "denied" before the user has ever been asked.
+  return canAskAgain ? "undetermined" : "denied";
 }

@@ -7,6 +7,7 @@ jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   AndroidNotificationVisibility: { PRIVATE: 2 },
   SchedulableTriggerInputTypes: { DATE: "date" },
+  getPermissionsAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -51,4 +52,17 @@ it("reports and clears the tap that launched the app", () => {
 
   expect(listener).toHaveBeenCalledWith(data);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it.each([
+  [true, "undetermined"],
+  [false, "denied"],
+])("reads a denied status with canAskAgain %s as %s", async (canAskAgain, expected) => {
+  (Notifications.getPermissionsAsync as jest.Mock).mockResolvedValue({
+    status: "denied",
+    granted: false,
+    canAskAgain,
+  });
+
+  expect(await createDeviceNotifier().getPermission()).toBe(expected);
 });
