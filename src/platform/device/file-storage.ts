@@ -7,6 +7,8 @@ import { type ByteRange, DiskFullError, type FileStorage } from "../file-storage
 const ROOT_DIRECTORY_NAME = "files-v1";
 /** Kept free so that a download cannot take the space that the outbox needs for a decision. */
 const RESERVED_DISK_BYTES = 8 * 1024 * 1024;
+/** Where the camera, the picker and the PDF printer leave copies in the system's cache directory. */
+const MODULE_CACHE_DIRECTORY_NAMES = ["Camera", "DocumentPicker", "ImageManipulator", "Print"];
 
 function getDirectory(path: string): Directory {
   return new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);
@@ -98,6 +100,10 @@ export function createDeviceFileStorage(): FileStorage {
     },
     removeFile: async (path) => removeEntry(getFile(path)),
     removeDirectory: async (directoryPath) => removeEntry(getDirectory(directoryPath)),
-    removeAllFiles: async () => removeEntry(new Directory(Paths.document, ROOT_DIRECTORY_NAME)),
+    async removeAllFiles() {
+      removeEntry(new Directory(Paths.document, ROOT_DIRECTORY_NAME));
+      for (const name of MODULE_CACHE_DIRECTORY_NAMES)
+        removeEntry(new Directory(Paths.cache, name));
+    },
   };
 }

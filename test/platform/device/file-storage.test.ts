@@ -77,3 +77,12 @@ it("uploads by PUT in a foreground session and returns an error status", async (
     expect.objectContaining({ httpMethod: "PUT", sessionType: "foreground" }),
   );
 });
+
+it("removes the camera's photos along with the app's files", async () => {
+  const photo = new File(Paths.cache, "Camera", "page.jpg");
+  photo.create({ intermediates: true });
+
+  await files.removeAllFiles();
+
+  expect(photo.exists).toBe(false);
+});
