@@ -9,8 +9,8 @@ jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const file = {
-  uri: "file:///mock/document/a.docx",
-  fileName: "a.docx",
+  uri: "file:///mock/document/a.doc",
+  fileName: "a.doc",
   mime: "application/msword",
 };
 
@@ -48,4 +48,13 @@ it("opens the share sheet on iOS", async () => {
 
   expect(shareAsync).toHaveBeenCalledTimes(1);
   expect(startActivityAsync).not.toHaveBeenCalled();
+});
+
+it("takes an intent's type from the file name when the stored type is generic", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  jest.mocked(startActivityAsync).mockResolvedValue({ resultCode: 0 });
+
+  await deviceExternalApps.openFile({ ...file, mime: "application/octet-stream" });
+
+  expect(jest.mocked(startActivityAsync).mock.lastCall?.[1]?.type).toBe("application/msword");
 });
