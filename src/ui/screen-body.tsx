@@ -34,6 +34,7 @@ export function FormBody({
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <KeyboardAwareScrollView
+      keyboardDismissMode="interactive"
       bottomOffset={ACTION_BAR_HEIGHT + sizes.touchTarget}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

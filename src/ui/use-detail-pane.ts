@@ -1,5 +1,6 @@
 import { type Href, router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
+import { AppState } from "react-native";
 
 import { useIsWide } from "./use-is-wide";
 
@@ -18,6 +19,8 @@ export function useDetailPane<Target>(getHref: (target: Target) => Href): Detail
 
   // When a rotation removes the pane, its detail continues as a screen.
   const openTargetAsScreen = useEffectEvent(() => {
+    // An iPad resizes an app in the background to take its app switcher pictures.
+    if (AppState.currentState === "background") return;
     if (target !== null && isFocused) router.navigate(getHref(target));
   });
   useEffect(() => {

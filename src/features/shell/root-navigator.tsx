@@ -8,6 +8,9 @@ import { useIsMotionReduced } from "@/ui/use-is-motion-reduced";
 import { ScreenErrorBoundary } from "./failure-screens";
 import { SessionEffects } from "./session-effects";
 
+/** From iOS 26 a swipe anywhere goes back, which would compete with panning and selecting. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** A route that is missing here would open without an account, so every route is listed. */
 export function RootNavigator(): ReactElement {
   const hasInitialSync = useAppSelector((state) => Boolean(selectAccount(state)?.lastSyncAt));
@@ -31,8 +34,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="document/[id]/index" />
           <Stack.Screen name="document/[id]/fields" />
           <Stack.Screen name="document/new" />
-          <Stack.Screen name="document/[id]/view" />
-          <Stack.Screen name="document/[id]/edit" />
+          <Stack.Screen name="document/[id]/view" options={EDGE_SWIPE_OPTIONS} />
+          <Stack.Screen name="document/[id]/edit" options={EDGE_SWIPE_OPTIONS} />
           <Stack.Screen name="settings/storage" />
           <Stack.Screen name="assignment/[id]" />
           <Stack.Screen name="settings/app-lock" />

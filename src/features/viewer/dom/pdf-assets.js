@@ -8,6 +8,9 @@ const { transformSync } = require("esbuild");
 
 const packageDirectory = path.dirname(require.resolve("pdfjs-dist/package.json"));
 
+/** The oldest supported WebViews, which lack the nested CSS that pdf.js ships. */
+const target = ["ios16.4", "chrome110"];
+
 /** @param {string} relativePath */
 function readPackageFile(relativePath) {
   return readFileSync(path.join(packageDirectory, relativePath));
@@ -32,6 +35,7 @@ const workerScript = transformSync(readPackageFile("legacy/build/pdf.worker.min.
 
 const viewerCss = transformSync(readPackageFile("legacy/web/pdf_viewer.css"), {
   loader: "css",
+  target,
   minify: true,
 }).code;
 

@@ -33,7 +33,8 @@ export function RichTextInput({ editing, onUseExternalApp }: RichTextInputProps)
         onLoad={handleLoad}
         onChange={editing.changeText}
         onError={onUseExternalApp}
-        dom={WEB_VIEW_PROPS}
+        // iOS would scroll the whole page, toolbar included, when the keyboard opens.
+        dom={{ ...WEB_VIEW_PROPS, scrollEnabled: false }}
       />
       {status === "loading" && <LoadingOverlay />}
       <ConfirmDialog

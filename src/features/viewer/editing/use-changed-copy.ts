@@ -16,7 +16,9 @@ export function useChangedCopy(copy: WorkingCopy | undefined): WorkingCopy | nul
       );
     }
     checkCopy();
-    const subscription = AppState.addEventListener("change", checkCopy);
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") checkCopy();
+    });
     return () => subscription.remove();
   }, [files, crashReporter, copy]);
   return copy && isChanged ? copy : null;
