@@ -1,5 +1,4 @@
 import Bugsnag from "@bugsnag/expo";
-import NetInfo from "@react-native-community/netinfo";
 import { getNetworkStateAsync } from "expo-network";
 
 import type { CrashReporter } from "../adapters";
@@ -13,8 +12,6 @@ async function isDeviceConnected(): Promise<boolean> {
 export function startCrashReporter(apiKey: string | undefined): CrashReporter {
   if (!apiKey) return { reportError: (error) => console.error(error) };
 
-  // Bugsnag subscribes to NetInfo, which would otherwise poll a Google address on iOS.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   Bugsnag.start({
     apiKey,
     autoTrackSessions: false,

@@ -17,7 +17,7 @@ import { deviceFilePicker } from "./file-picker";
 import { createDeviceFileStorage } from "./file-storage";
 import { createDeviceHaptics } from "./haptics";
 import { deviceStorage } from "./key-value-storage";
-import { deviceNetworkMonitor } from "./network-monitor";
+import { createDeviceNetworkMonitor } from "./network-monitor";
 import { createDeviceNotifier } from "./notifier";
 import { deviceRandomSource } from "./random-source";
 import { deviceScreenPrivacy } from "./screen-privacy";
@@ -25,6 +25,8 @@ import { deviceSecureStorage } from "./secure-storage";
 
 export function createDeviceAdapters(): Adapters {
   const { version, extra } = readBuildSettings();
+  // Created first, because it configures NetInfo, to which Bugsnag then subscribes.
+  const network = createDeviceNetworkMonitor();
   const crashReporter = startCrashReporter(extra.bugsnagApiKey);
   const adapters: Adapters = {
     storage: deviceStorage,
@@ -36,7 +38,7 @@ export function createDeviceAdapters(): Adapters {
     externalApps: deviceExternalApps,
     random: deviceRandomSource,
     clock: systemClock,
-    network: deviceNetworkMonitor,
+    network,
     deviceInfo: {
       platform: Platform.OS,
       model: modelName ?? Platform.OS,

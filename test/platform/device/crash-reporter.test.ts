@@ -8,7 +8,6 @@ jest.mock("@bugsnag/expo", () => ({
   start: (options: unknown) => mockStart(options),
   notify: jest.fn(),
 }));
-jest.mock("@react-native-community/netinfo", () => ({ configure: jest.fn() }));
 jest.mock("expo-network", () => ({ getNetworkStateAsync: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
