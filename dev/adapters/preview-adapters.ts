@@ -17,6 +17,7 @@ import { previewNetwork } from "./preview-network";
 import { createPreviewNotifier } from "./preview-notifier";
 import { createPreviewPushChannel } from "./preview-push-channel";
 import { createPreviewSecureStorage } from "./preview-secure-storage";
+import { BrowserSheetWindow } from "./sheet-window";
 
 export function createPreviewAdapters(): Adapters {
   const adapters: Adapters = {
@@ -26,6 +27,7 @@ export function createPreviewAdapters(): Adapters {
     filePicker: browserFilePicker,
     camera: previewCamera,
     datePicker: browserDatePicker,
+    SheetWindow: BrowserSheetWindow,
     externalApps: browserExternalApps,
     random: {
       createUuid: randomUUID,

@@ -1,3 +1,7 @@
+import type { ComponentType } from "react";
+
+import type { SheetWindowProps } from "@/lib/sheet-window";
+
 import type { SystemAppearance } from "./appearance";
 import type { Biometrics } from "./biometrics";
 import type { Camera } from "./camera";
@@ -54,6 +58,7 @@ export type Adapters = {
   filePicker: FilePicker;
   camera: Camera;
   datePicker: DatePicker;
+  SheetWindow: ComponentType<SheetWindowProps>;
   externalApps: ExternalApps;
   random: RandomSource;
   clock: Clock;

@@ -1,10 +1,9 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 
 import type { ColorName } from "@/theme/colors";
 
 import { Icon, type IconSource } from "./icon";
 import { ListRow } from "./list-row";
-import { runAfterDismissal } from "./run-after-dismissal";
 import { Sheet } from "./sheet";
 
 export type SheetAction = {
@@ -31,8 +30,23 @@ function getActionColor(action: SheetAction): ColorName {
 
 /** Closes itself, then runs the chosen action. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+  const chosenAction = useRef<SheetAction | null>(null);
+
+  function chooseAction(action: SheetAction): void {
+    // The rows stay on screen while the sheet closes, and a second tap must not change the choice.
+    if (!sheetProps.isOpen) return;
+    chosenAction.current = action;
+    sheetProps.onClose();
+  }
+
+  function runChosenAction(): void {
+    const action = chosenAction.current;
+    chosenAction.current = null;
+    action?.onPress();
+  }
+
   return (
-    <Sheet {...sheetProps} isFullWidth>
+    <Sheet {...sheetProps} isFullWidth onDismissed={runChosenAction}>
       {actions.map((action) => (
         <ListRow
           key={action.label}
@@ -43,12 +57,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
           titleColor={getActionColor(action)}
           leading={<Icon icon={action.icon} size={22} color={getActionColor(action)} />}
           disabled={action.isDisabled}
-          onPress={() => {
-            // The rows stay on screen while the sheet closes, and a second tap must not repeat the action.
-            if (!sheetProps.isOpen) return;
-            sheetProps.onClose();
-            runAfterDismissal(action.onPress);
-          }}
+          onPress={() => chooseAction(action)}
         />
       ))}
     </Sheet>

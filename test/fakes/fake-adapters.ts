@@ -9,6 +9,7 @@ import { MemoryNotifier } from "../../dev/adapters/memory-notifier";
 import { createFakeCamera } from "./fake-camera";
 import { FakeCertStore } from "./fake-cert-store";
 import { FakeNetwork } from "./fake-network";
+import { FakeSheetWindow } from "./fake-sheet-window";
 import { FakeFileStorage } from "./file-storage";
 import { ManualClock } from "./manual-clock";
 import { MemorySecureStorage } from "./memory-secure-storage";
@@ -24,6 +25,7 @@ function createDefaultAdapters() {
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     camera: createFakeCamera(),
     datePicker: { presentation: "dialog", pickDate: jest.fn().mockResolvedValue(null) },
+    SheetWindow: FakeSheetWindow,
     externalApps: {
       openFile: jest.fn().mockResolvedValue(undefined),
       shareFile: jest.fn().mockResolvedValue(undefined),

@@ -28,13 +28,6 @@ jest.mock("@/features/viewer/dom/rich-text-editor", () =>
   jest.requireActual("./mock-dom-component"),
 );
 
-// The native sheet shows its content in its own window and unmounts it on a native event. Without
-// that window, the content would stay mounted under a host view that takes no touches.
-jest.mock("@expo/ui", () => ({
-  BottomSheet: ({ isPresented, children }) => (isPresented ? children : null),
-  RNHostView: ({ children }) => children,
-}));
-
 // Answers arrive over real sockets, and a test's first render also compiles the screens.
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -1,13 +1,12 @@
-import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { AppLockGate } from "@/features/security/app-lock-gate";
-import { useAppSelector } from "@/state/app-state-provider";
+import { useAdapters, useAppSelector } from "@/state/app-state-provider";
 import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
-import { fontFamilies } from "@/theme/tokens";
+import { SheetWindowContext } from "@/ui/sheet-presenter";
 import { SideInsets } from "@/ui/side-insets";
 import { SnackbarHost } from "@/ui/snackbar";
 
@@ -17,18 +16,12 @@ import { QueryProvider } from "./query-provider";
 import { RootNavigator } from "./root-navigator";
 import { useSyncTriggers } from "./use-sync-triggers";
 
-const FONT_FILES = {
-  [fontFamilies.regular]: require("../../../assets/fonts/Inter-Regular.ttf"),
-  [fontFamilies.medium]: require("../../../assets/fonts/Inter-Medium.ttf"),
-};
-
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactElement | null {
-  // When the fonts fail to load, the system font is used.
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const loadPhase = useAppSelector((state) => selectSyncStatus(state).loadPhase);
-  const isReady = (areFontsLoaded || fontError !== null) && loadPhase !== "loading";
+  const isReady = loadPhase !== "loading";
+  const { SheetWindow } = useAdapters();
   useSyncTriggers();
 
   useEffect(() => {
@@ -48,7 +41,9 @@ export function RootLayout(): ReactElement | null {
                   <StorageFailureScreen />
                 ) : (
                   <AppLockGate>
-                    <RootNavigator />
+                    <SheetWindowContext value={SheetWindow}>
+                      <RootNavigator />
+                    </SheetWindowContext>
                   </AppLockGate>
                 )}
               </SideInsets>

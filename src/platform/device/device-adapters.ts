@@ -22,6 +22,7 @@ import { createDeviceNotifier } from "./notifier";
 import { deviceRandomSource } from "./random-source";
 import { deviceScreenPrivacy } from "./screen-privacy";
 import { deviceSecureStorage } from "./secure-storage";
+import { DeviceSheetWindow } from "./sheet-window";
 
 export function createDeviceAdapters(): Adapters {
   const { version, extra } = readBuildSettings();
@@ -35,6 +36,7 @@ export function createDeviceAdapters(): Adapters {
     filePicker: deviceFilePicker,
     camera: deviceCamera,
     datePicker: deviceDatePicker,
+    SheetWindow: DeviceSheetWindow,
     externalApps: deviceExternalApps,
     random: deviceRandomSource,
     clock: systemClock,
