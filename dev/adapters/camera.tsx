@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useS
 import type { Camera, Photo, PhotoViewProps, QrScannerViewProps } from "@/platform/camera";
 
 import { buildJpegPdf } from "./jpeg-pdf";
+import { arePermissionsDenied } from "./preview-permissions";
 
 const PHOTO_SIZE = { width: 900, height: 1200 };
 
@@ -52,7 +53,7 @@ function QrScannerView({ onScan }: QrScannerViewProps): ReactElement {
 }
 
 export const previewCamera: Camera = {
-  requestPermission: () => Promise.resolve(true),
+  requestPermission: () => Promise.resolve(!arePermissionsDenied()),
   PhotoView,
   QrScannerView,
   createPdf: async (photos) => URL.createObjectURL(await buildJpegPdf(photos)),

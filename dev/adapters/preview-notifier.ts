@@ -1,4 +1,5 @@
 import { MemoryNotifier } from "./memory-notifier";
+import { arePermissionsDenied } from "./preview-permissions";
 
 const BANNER_DURATION_MS = 6000;
 const BANNER_STYLE = `position: fixed; top: 8px; left: 50%; transform: translateX(-50%); z-index: 9999;
@@ -9,6 +10,7 @@ const BANNER_STYLE = `position: fixed; top: 8px; left: 50%; transform: translate
 /** Draws a notification as a banner over the page, in the role of the phone's system UI. */
 export function createPreviewNotifier(): MemoryNotifier {
   const notifier = new MemoryNotifier();
+  if (arePermissionsDenied()) notifier.permission = "denied";
   notifier.onShow = (notification) => {
     const banner = document.createElement("button");
     banner.textContent = `${notification.title}\n${notification.body}`;

@@ -9,10 +9,19 @@ import { sizes, spacing } from "@/theme/tokens";
 /** Height of a one-line bar above the bottom inset. */
 export const ACTION_BAR_HEIGHT = sizes.mainAction + 2 * spacing.md;
 
-type ActionBarProps = { children: ReactNode; hasDivider?: boolean };
+type ActionBarProps = {
+  children: ReactNode;
+  hasDivider?: boolean;
+  /** For a screen with two columns. Otherwise the buttons are as wide as the body's column. */
+  isFullWidth?: boolean;
+};
 
 /** The last child of a `Screen`. It stays above the home indicator and rises with the keyboard. */
-export function ActionBar({ children, hasDivider = true }: ActionBarProps): ReactElement {
+export function ActionBar({
+  children,
+  hasDivider = true,
+  isFullWidth = false,
+}: ActionBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -24,21 +33,21 @@ export function ActionBar({ children, hasDivider = true }: ActionBarProps): Reac
           { paddingBottom: insets.bottom + spacing.md },
         ]}
       >
-        {children}
+        <View style={[styles.content, !isFullWidth && styles.column]}>{children}</View>
       </View>
     </KeyboardStickyView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: {
+  bar: { paddingTop: spacing.md, backgroundColor: colors.background },
+  content: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     gap: spacing.sm,
-    paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
-    backgroundColor: colors.background,
   },
+  column: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

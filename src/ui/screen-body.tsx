@@ -37,18 +37,19 @@ export function FormBody({
       keyboardDismissMode="interactive"
       bottomOffset={ACTION_BAR_HEIGHT + sizes.touchTarget}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.content,
-        styles.form,
-        { paddingBottom },
-        contentContainerStyle,
-      ]}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...scrollProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg },
-  form: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    width: "100%",
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: "center",
+  },
 });

@@ -12,7 +12,7 @@ import { Text } from "./text";
 const FILE_TYPES: readonly { extensions: readonly string[]; label: string; tone: Tone }[] = [
   { extensions: ["PDF"], label: "PDF", tone: "danger" },
   { extensions: ["DOC", "DOCX", "ODT", "RTF"], label: "DOC", tone: "info" },
-  { extensions: ["HTM", "HTML"], label: "HTML", tone: "info" },
+  { extensions: ["HTM", "HTML"], label: "HTM", tone: "info" },
   { extensions: ["XLS", "XLSX", "ODS"], label: "XLS", tone: "success" },
   { extensions: ["XML"], label: "XML", tone: "success" },
   { extensions: ["PPT", "PPTX", "ODP"], label: "PPT", tone: "warning" },

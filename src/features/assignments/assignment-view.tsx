@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import type { Assignment } from "@/api/generated/types.gen";
+import { PreviewPane } from "@/features/viewer/preview-pane";
 import { useAppSelector } from "@/state/app-state-provider";
 import { selectFailedItem } from "@/sync/outbox/outbox-selectors";
 import { FormBody } from "@/ui/screen-body";
 
 import { AssignmentBody } from "./assignment-body";
 import { AssignmentOutcome } from "./assignment-outcome";
-import { AttachmentPane } from "./attachment-pane";
 import { CommentField } from "./comment-field";
 import { DecisionBar } from "./decision-bar";
 import { DecisionFailure } from "./decision-failure";
@@ -62,7 +62,7 @@ export function AssignmentView(props: AssignmentViewProps): ReactElement {
             {isDecidable && <CommentField {...draft} />}
           </FormBody>
         </View>
-        {pane.documentId !== undefined && <AttachmentPane documentId={pane.documentId} />}
+        {pane.documentId !== undefined && <PreviewPane documentId={pane.documentId} />}
       </View>
       {isDecidable && (
         <DecisionBar

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from "react";
 
 import type { Assignment } from "@/api/generated/types.gen";
 import { BarError } from "@/features/drafts/bar-error";
+import { useHasPreviewRoom } from "@/features/viewer/preview-pane";
 import { useTranslation } from "@/i18n";
 import { useAdapters } from "@/state/app-state-provider";
 import { ActionBar } from "@/ui/action-bar";
@@ -38,6 +39,7 @@ export function DecisionBar({
   const { clock } = useAdapters();
   const [error, setError] = useState<string | null>(null);
   const [isDelayed, setIsDelayed] = useState(isAutoOpened);
+  const hasPreviewRoom = useHasPreviewRoom();
   const action = getPrimaryAction(assignment.kind);
 
   useEffect(
@@ -46,7 +48,7 @@ export function DecisionBar({
   );
 
   return (
-    <ActionBar>
+    <ActionBar isFullWidth={hasPreviewRoom}>
       <DocumentNotices shownDocuments={shownDocuments} onOpenDocument={onOpenDocument} />
       <BarError message={error} />
       <FurtherActions

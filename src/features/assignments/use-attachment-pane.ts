@@ -1,11 +1,9 @@
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 
 import type { Assignment, AttachmentRef } from "@/api/generated/types.gen";
 import { openAttachment } from "@/features/attachments/attachment-list";
+import { useHasPreviewRoom } from "@/features/viewer/preview-pane";
 import { listAttachedDocumentIds } from "@/sync/files/version-files";
-
-const MIN_PANE_WINDOW_WIDTH = 1024;
 
 export type AttachmentPaneState = {
   /** The document beside the assignment. Undefined when there is none or no room for it. */
@@ -16,8 +14,7 @@ export type AttachmentPaneState = {
 
 /** On a landscape tablet a document opens beside its assignment, and a second tap opens its card. */
 export function useAttachmentPane(assignment: Assignment): AttachmentPaneState {
-  const { width, height } = useWindowDimensions();
-  const hasRoom = width >= MIN_PANE_WINDOW_WIDTH && width > height;
+  const hasRoom = useHasPreviewRoom();
   const [chosenId, setChosenId] = useState(() => listAttachedDocumentIds(assignment)[0]);
 
   function openDocument(refId: string): void {

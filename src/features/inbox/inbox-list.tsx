@@ -13,6 +13,7 @@ import { useNow } from "@/state/use-now";
 import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import { ACTION_BAR_HEIGHT } from "@/ui/action-bar";
 import { SectionHeader } from "@/ui/section";
+import { SlidingCell } from "@/ui/sliding-cell";
 
 import { AssignmentRow } from "./assignment-row";
 import { InboxEmptyState } from "./inbox-empty-state";
@@ -63,6 +64,7 @@ export function InboxList({
       ref={list}
       {...pullToRefresh}
       data={items}
+      CellRendererComponent={SlidingCell}
       keyExtractor={(item) => ("id" in item ? item.id : `/${item.groupName}`)}
       getItemType={(item) => ("id" in item ? "row" : "header")}
       maintainVisibleContentPosition={{ disabled: true }}

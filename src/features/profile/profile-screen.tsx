@@ -7,10 +7,11 @@ import { SyncBanner } from "@/features/sync-status/sync-banner";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useAppSelector } from "@/state/app-state-provider";
 import { selectAccount } from "@/sync/session/account-slice";
-import { sizes, spacing } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 import { TabHeader } from "@/ui/headers";
 import { Screen } from "@/ui/screen";
 import { Text } from "@/ui/text";
+import { useIsWide } from "@/ui/use-is-wide";
 
 import { QueueCard } from "./queue-card";
 import { SettingsList } from "./settings-list";
@@ -19,31 +20,39 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { appVersion } = useAdapters().deviceInfo;
   const backendVersion = useAppSelector((state) => selectAccount(state)?.backendVersion ?? "");
+  const isWide = useIsWide();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
   return (
     <Screen>
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollRef}>
         <TabHeader title={t("profile.title")} />
-        <View style={styles.block}>
-          <AccountSummary />
+        <View style={isWide && styles.columns}>
+          <View style={isWide && styles.column}>
+            <View style={styles.block}>
+              <AccountSummary />
+            </View>
+            <SyncBanner hiddenKinds={["pending", "failed"]} />
+            <View style={styles.block}>
+              <QueueCard />
+            </View>
+          </View>
+          <View style={isWide && styles.column}>
+            <SettingsList />
+            <Text variant="caption" color="textSecondary" style={styles.versions}>
+              {t("profile.versions", { appVersion, backendVersion })}
+            </Text>
+          </View>
         </View>
-        <SyncBanner hiddenKinds={["pending", "failed"]} />
-        <View style={styles.block}>
-          <QueueCard />
-        </View>
-        <SettingsList />
-        <Text variant="caption" color="textSecondary" style={styles.versions}>
-          {t("profile.versions", { appVersion, backendVersion })}
-        </Text>
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
+  columns: { flexDirection: "row", gap: spacing.sm },
+  column: { flex: 1 },
   block: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   versions: { padding: spacing.lg },
 });

@@ -2,11 +2,13 @@ import SignatureIcon from "@hugeicons/core-free-icons/SignatureIcon";
 import ViewIcon from "@hugeicons/core-free-icons/ViewIcon";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useOpenMark } from "@/features/files/use-open-mark";
 import { SignatureSection } from "@/features/signing/signature-section";
 import { canSignDocument } from "@/features/signing/signing-job";
 import { useSignSheet } from "@/features/signing/use-sign-sheet";
+import { PreviewPane, useHasPreviewRoom } from "@/features/viewer/preview-pane";
 import { useTranslation } from "@/i18n";
 import type { LocalDocument } from "@/sync/views/local-rows";
 import { ActionBar } from "@/ui/action-bar";
@@ -49,6 +51,7 @@ export function DocumentDetail({ id, onClose, isPane = false }: DocumentDetailPr
 function DocumentCard({ document }: { document: LocalDocument }): ReactElement {
   const { t } = useTranslation();
   const { signDocument, signSheet } = useSignSheet({});
+  const hasPreviewRoom = useHasPreviewRoom();
   useOpenMark(document);
 
   function viewVersion(versionId?: string): void {
@@ -57,14 +60,17 @@ function DocumentCard({ document }: { document: LocalDocument }): ReactElement {
 
   return (
     <>
-      <ScreenBody>
-        <CardHeading document={document} />
-        <CardNotices document={document} />
-        <CardFields document={document} />
-        <VersionSection document={document} onOpen={viewVersion} />
-        <SignatureSection document={document} />
-      </ScreenBody>
-      <ActionBar>
+      <View style={styles.columns}>
+        <ScreenBody style={styles.body}>
+          <CardHeading document={document} />
+          <CardNotices document={document} />
+          <CardFields document={document} />
+          <VersionSection document={document} onOpen={viewVersion} />
+          <SignatureSection document={document} />
+        </ScreenBody>
+        {hasPreviewRoom && <PreviewPane documentId={document.id} />}
+      </View>
+      <ActionBar isFullWidth={hasPreviewRoom}>
         {canSignDocument(document) && (
           <Button
             isExpanded
@@ -85,3 +91,8 @@ function DocumentCard({ document }: { document: LocalDocument }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  body: { flex: 1 },
+});

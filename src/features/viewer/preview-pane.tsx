@@ -1,14 +1,23 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-import { DocumentPreview } from "@/features/viewer/document-preview";
 import { useAppSelector } from "@/state/app-state-provider";
 import { selectDocuments } from "@/sync/views/row-selectors";
 import { createThemedStyles } from "@/theme/theme";
 import { radii, spacing } from "@/theme/tokens";
 import { Text } from "@/ui/text";
 
-export function AttachmentPane({ documentId }: { documentId: string }): ReactElement | null {
+import { DocumentPreview } from "./document-preview";
+
+const MIN_PANE_WINDOW_WIDTH = 1024;
+
+/** True on a landscape tablet, where a list, its detail and a page fit side by side. */
+export function useHasPreviewRoom(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= MIN_PANE_WINDOW_WIDTH && width > height;
+}
+
+export function PreviewPane({ documentId }: { documentId: string }): ReactElement | null {
   const styles = useStyles();
   const document = useAppSelector((state) => selectDocuments(state).get(documentId));
   if (document === undefined) return null;
