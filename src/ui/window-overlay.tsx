@@ -7,7 +7,11 @@ export function WindowOverlay({ children }: { children: ReactNode }): ReactEleme
   // UIKit refuses to present a `Modal` from a controller that already presents one.
   if (Platform.OS === "ios") return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => BackHandler.exitApp()}
+    >
       {children}
     </Modal>
   );

@@ -17,22 +17,25 @@ export function useSetupAddress(onAddress: (address: string) => void): SetupAddr
   const { server } = useLocalSearchParams();
   const navigation = useNavigation<{ setParams: (params: { server: undefined }) => void }>();
   const [received, setReceived] = useState<ParsedAddress | null>(null);
+  const [lastLink, setLastLink] = useState<string | null>(null);
+  const receiveAddress = (address: string): void =>
+    setReceived(parseGatewayAddress(address, isHttpAllowed));
 
-  function receiveAddress(address: string): void {
-    const parsed = parseGatewayAddress(address, isHttpAllowed);
-    setReceived(parsed);
-    if (parsed.serverUrl !== undefined) onAddress(formatGatewayAddress(parsed.serverUrl));
+  // A link with several addresses is ambiguous, so it counts as one with none.
+  const link = Array.isArray(server) ? "" : (server ?? null);
+  if (link !== lastLink) {
+    setLastLink(link);
+    if (link !== null) receiveAddress(link);
   }
 
-  const receiveLink = useEffectEvent((address: string | string[]) => {
-    // A link with several addresses is ambiguous.
-    receiveAddress(Array.isArray(address) ? "" : address);
+  const applyAddress = useEffectEvent(({ serverUrl }: ParsedAddress) => {
+    if (serverUrl !== undefined) onAddress(formatGatewayAddress(serverUrl));
     // The same link can then be opened again.
     navigation.setParams({ server: undefined });
   });
   useEffect(() => {
-    if (server !== undefined) receiveLink(server);
-  }, [server]);
+    if (received) applyAddress(received);
+  }, [received]);
 
   return { received, receiveAddress };
 }

@@ -30,10 +30,25 @@ it.each([
 });
 
 it.each([
-  [true, { ios: "enableAppSwitcherProtectionAsync", android: "preventScreenCaptureAsync" }],
-  [false, { ios: "disableAppSwitcherProtectionAsync", android: "allowScreenCaptureAsync" }],
-] as const)("applies isHidden %s with the platform's own protection", async (isHidden, names) => {
-  await deviceScreenPrivacy.setContentHidden(isHidden);
+  [
+    true,
+    {
+      ios: ScreenCapture.enableAppSwitcherProtectionAsync,
+      android: ScreenCapture.preventScreenCaptureAsync,
+    },
+  ],
+  [
+    false,
+    {
+      ios: ScreenCapture.disableAppSwitcherProtectionAsync,
+      android: ScreenCapture.allowScreenCaptureAsync,
+    },
+  ],
+] as const)(
+  "applies isHidden %s with the platform's own protection",
+  async (isHidden, functions) => {
+    await deviceScreenPrivacy.setContentHidden(isHidden);
 
-  expect(ScreenCapture[Platform.OS === "ios" ? names.ios : names.android]).toHaveBeenCalled();
-});
+    expect(Platform.OS === "ios" ? functions.ios : functions.android).toHaveBeenCalled();
+  },
+);
