@@ -12,20 +12,21 @@ import { Text } from "./text";
 
 type TabHeaderProps = { title: string; subtitle?: string; actions?: ReactNode };
 
+/** The subtitle runs under the actions, and the actions wrap when large text leaves no room. */
 export function TabHeader({ title, subtitle, actions }: TabHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+    <View style={styles.tabHeader}>
+      <View style={styles.tabTitleRow}>
+        <Text role="heading" variant="title" style={styles.tabTitle}>
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        {actions}
       </View>
-      {actions}
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary" style={styles.tabSubtitle}>
+          {subtitle}
+        </Text>
+      )}
     </View>
   );
 }
@@ -73,6 +74,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.xs,
   },
+  tabHeader: { minHeight: sizes.mainAction, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  tabTitleRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+  },
+  tabTitle: { flexGrow: 1 },
+  tabSubtitle: { marginTop: -spacing.sm, alignSelf: "flex-start", pointerEvents: "none" },
   titles: { flex: 1, paddingHorizontal: spacing.md },
   afterNavigation: { paddingLeft: spacing.sm },
 });

@@ -49,6 +49,19 @@ export function DetailSkeleton(): ReactElement {
   );
 }
 
+const PAGE_LINE_WIDTHS = ["100%", "100%", "70%", "100%", "90%", "100%", "45%"] as const;
+
+export function PageSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Block width="55%" height={20} />
+      {PAGE_LINE_WIDTHS.map((width, index) => (
+        <Block key={index} width={width} height={12} />
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.lg, padding: spacing.lg },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.xs },

@@ -27,7 +27,7 @@ export function Text({
   const defaultWeight = variant === "heading" || variant === "title" ? "medium" : "regular";
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === "title" ? 1.5 : 2}
       {...textProps}
       style={[
         textVariants[variant],

@@ -15,6 +15,7 @@ import { useAppSelector, useSyncClient } from "@/state/app-state-provider";
 import { useNow } from "@/state/use-now";
 import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import type { OutboxAction } from "@/sync/outbox/outbox-item";
+import { sizes } from "@/theme/tokens";
 import { Divider } from "@/ui/divider";
 import { EmptyState } from "@/ui/empty-state";
 import { ScreenHeader } from "@/ui/headers";
@@ -89,4 +90,6 @@ function buildReadMark({ id, title }: Notification): OutboxAction {
   return { entity: "notification", op: "update", entityId: id, title, payload: { read: true } };
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
+});

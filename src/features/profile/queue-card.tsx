@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -5,18 +5,19 @@ import { StyleSheet, View } from "react-native";
 
 import { useTranslation } from "@/i18n";
 import type { LocalVersion } from "@/sync/views/local-rows";
+import { useColors } from "@/theme/theme";
 import { EmptyState } from "@/ui/empty-state";
-import { Spinner } from "@/ui/progress";
 import { ScreenBody } from "@/ui/screen-body";
+import { PageSkeleton } from "@/ui/skeleton";
 
 import { useOpenExternally } from "./use-open-externally";
 
-/** Covers its parent without hiding it, because a WebView draws only while it is laid out. */
+/** Covers its parent instead of replacing it, because a WebView draws only while it is laid out. */
 export function LoadingOverlay(): ReactElement {
-  const { t } = useTranslation();
+  const colors = useColors();
   return (
-    <View style={styles.overlay}>
-      <Spinner label={t("common.loading")} />
+    <View style={[styles.overlay, { backgroundColor: colors.background }]}>
+      <PageSkeleton />
     </View>
   );
 }
@@ -50,11 +51,6 @@ export function ContentProblem({ version, problem }: ContentProblemProps): React
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    ...StyleSheet.absoluteFill,
-    alignItems: "center",
-    justifyContent: "center",
-    pointerEvents: "none",
-  },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
   message: { paddingHorizontal: 0 },
 });

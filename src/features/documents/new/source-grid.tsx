@@ -57,9 +57,10 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: "40%",
+    minWidth: "48%",
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },

@@ -17,7 +17,7 @@ import { canHaveSubtask } from "../editor/task-schema";
 import { isActiveTask, selectStartItem } from "../task-status";
 import { AbortDialog } from "./abort-dialog";
 
-export function TaskActions({ task }: { task: LocalTask }): ReactElement {
+export function TaskActions({ task }: { task: LocalTask }): ReactElement | null {
   const { id } = task;
   const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
@@ -35,6 +35,8 @@ export function TaskActions({ task }: { task: LocalTask }): ReactElement {
     else showSnackbar({ message: t("tasks.errors.tooDeep", { limit: LIMITS.subtaskDepth }) });
   }
 
+  // A task that could not start has its actions on its failure card.
+  if (isFailed && startItem) return null;
   return (
     <ActionBar>
       {isAuthor && !isFailed && isActiveTask(task) && (

@@ -109,7 +109,7 @@ export const documents: Translation<typeof english> = {
       camera: "Сканировать",
       files: "Выбрать файл",
       plainText: "Простой текст",
-      richText: "Текст с оформлением",
+      richText: "С оформлением",
     },
     blankHint: "Редактор откроется после создания черновика",
     importing: "Добавляем файл",
