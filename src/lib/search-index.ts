@@ -68,11 +68,12 @@ function intersectWords(bitmaps: Int32Array, blockOffset: number, buckets: numbe
   return word;
 }
 
-/** The first `limit` rows that `matchesSearchTerms` accepts. */
+/** The first `limit` rows that `matchesSearchTerms` and `isIncluded` accept. */
 export function findMatches<Row>(
   { rows, entries, bitmaps }: SearchIndex<Row>,
   terms: SearchTerm[],
   limit: number,
+  isIncluded?: (row: Row) => boolean,
 ): SearchMatches<Row> {
   const matches: Row[] = [];
   if (terms.length === 0) return { rows: matches, hasMore: false };
@@ -90,7 +91,7 @@ export function findMatches<Row>(
     for (let rowIndex = firstRowIndex; candidates !== 0; rowIndex++, candidates >>>= 1) {
       const entry = candidates & 1 ? entries[rowIndex] : undefined;
       const row = entry && matchesSearchTerms(entry, terms) ? rows[rowIndex] : undefined;
-      if (row === undefined) continue;
+      if (row === undefined || isIncluded?.(row) === false) continue;
       if (matches.length === limit) return { rows: matches, hasMore: true };
       matches.push(row);
     }

@@ -66,7 +66,12 @@ function AttachmentChoices({ attachments, onChange }: ChoicesProps): ReactElemen
   const listProps = { query, checkedIds, onPress: toggleAttachment };
   return (
     <>
-      <SearchBar label={t("attachments.picker.search")} value={query} onChangeText={setQuery} />
+      <SearchBar
+        label={t("attachments.picker.search")}
+        value={query}
+        maxLength={LIMITS.documentNameLength}
+        onChangeText={setQuery}
+      />
       <FilterChips
         label={t("attachments.picker.source")}
         options={[

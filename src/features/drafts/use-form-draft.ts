@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { useReportError } from "@/features/sync-status/use-show-error";
+import { useReportError, useShowError } from "@/features/sync-status/use-show-error";
 import { useTranslation } from "@/i18n";
 
 import { type LeaveGuard, useLeaveGuard } from "./use-leave-guard";
@@ -14,7 +14,9 @@ export type FormDraft<Draft> = LeaveGuard & {
   /** Null removes the draft. Resolves with whether it was stored. */
   storeDraft: (draft: Draft | null) => Promise<boolean>;
   /** Removes the draft for good: a late keystroke on the closing screen does not bring it back. */
-  closeDraft: () => void;
+  closeDraft: () => Promise<void>;
+  /** Closes the draft and the screen. */
+  discardDraft: () => void;
 };
 
 /** The autosave of a form. `writeDraft` stores the draft, or removes it when given null. */
@@ -23,6 +25,7 @@ export function useFormDraft<Draft>(
 ): FormDraft<Draft> {
   const { t } = useTranslation();
   const reportError = useReportError();
+  const showError = useShowError();
   const [problem, setProblem] = useState<"writeFailed" | "tooLong" | null>(null);
   const leaveGuard = useLeaveGuard(problem !== null);
   const isClosedRef = useRef(false);
@@ -44,11 +47,16 @@ export function useFormDraft<Draft>(
     }
   }
 
-  function closeDraft(): void {
+  function closeDraft(): Promise<void> {
     isClosedRef.current = true;
-    writeDraft(null).catch(reportError);
+    return writeDraft(null);
+  }
+
+  function discardDraft(): void {
+    closeDraft().catch(showError);
+    leaveGuard.leaveEditor();
   }
 
   const errorMessage = problem && t(`drafts.${problem}`);
-  return { ...leaveGuard, errorMessage, storeDraft, closeDraft };
+  return { ...leaveGuard, errorMessage, storeDraft, closeDraft, discardDraft };
 }

@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Notification } from "@/api/generated/types.gen";
+import { buildNoticeReadMark } from "@/features/sync-status/notice-read-mark";
 import { SyncBanner } from "@/features/sync-status/sync-banner";
 import { usePullToRefresh } from "@/features/sync-status/use-pull-to-refresh";
 import { useShowError } from "@/features/sync-status/use-show-error";
@@ -14,7 +15,6 @@ import { useTranslation } from "@/i18n";
 import { useAppSelector, useSyncClient } from "@/state/app-state-provider";
 import { useNow } from "@/state/use-now";
 import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
-import type { OutboxAction } from "@/sync/outbox/outbox-item";
 import { sizes } from "@/theme/tokens";
 import { Divider } from "@/ui/divider";
 import { EmptyState } from "@/ui/empty-state";
@@ -39,7 +39,7 @@ export function NoticesScreen(): ReactElement {
   const isLoaded = useAppSelector(selectIsReplicaLoaded);
 
   function markAsRead(markedNotices: readonly Notification[]): void {
-    outbox.enqueueActions(markedNotices.map(buildReadMark)).catch(showError);
+    outbox.enqueueActions(markedNotices.map(buildNoticeReadMark)).catch(showError);
   }
 
   function openNotice(notice: Notification): void {
@@ -84,10 +84,6 @@ export function NoticesScreen(): ReactElement {
 
 function RowDivider(): ReactElement {
   return <Divider inset="text" />;
-}
-
-function buildReadMark({ id, title }: Notification): OutboxAction {
-  return { entity: "notification", op: "update", entityId: id, title, payload: { read: true } };
 }
 
 const styles = StyleSheet.create({

@@ -1,17 +1,16 @@
-import type { DirectoryRecord, Document } from "@/api/generated/types.gen";
+import type { DirectoryRecord } from "@/api/generated/types.gen";
+import { type Directory, findRecords } from "@/features/directory/directory-search";
+import { findDocuments, getDocumentIndex } from "@/features/documents/search/document-index";
+import {
+  type DocumentTables,
+  listGatewayMatches,
+} from "@/features/documents/search/gateway-matches";
+import type { GatewaySearch } from "@/features/documents/search/use-gateway-search";
 import { findMatches, type SearchMatches } from "@/lib/search-index";
-import { matchesSearchTerms, type SearchTerm } from "@/lib/search-matching";
+import type { SearchTerm } from "@/lib/search-matching";
 import type { LocalDocument, LocalTask } from "@/sync/views/local-rows";
 
-import {
-  type Employees,
-  findDocuments,
-  getDocumentEntry,
-  getDocumentIndex,
-  getRecordIndex,
-  getTaskIndex,
-} from "./table-indexes";
-import type { GatewaySearch } from "./use-gateway-search";
+import { getTaskIndex } from "./task-index";
 
 export type CachedSection = "documents" | "tasks" | "records";
 
@@ -27,11 +26,9 @@ export type ResultItem =
   | { kind: "header"; section: CachedSection | "gateway"; count: number | undefined }
   | { kind: "more"; section: CachedSection };
 
-export type SearchTables = {
-  documents: ReadonlyMap<string, LocalDocument>;
+export type SearchTables = DocumentTables & {
   tasks: ReadonlyMap<string, LocalTask>;
-  records: ReadonlyMap<string, DirectoryRecord>;
-  employees: Employees;
+  directories: readonly Directory[];
 };
 
 function buildSection<Row>(
@@ -45,7 +42,7 @@ function buildSection<Row>(
 }
 
 export function listCachedItems(
-  { documents, tasks, records, employees }: SearchTables,
+  { documents, tasks, directories, employees }: SearchTables,
   terms: SearchTerm[],
   limits: Record<CachedSection, number>,
 ): ResultItem[] {
@@ -56,7 +53,7 @@ export function listCachedItems(
     limits.documents,
   );
   const taskRows = findMatches(getTaskIndex(tasks, employees), terms, limits.tasks);
-  const recordRows = findMatches(getRecordIndex(records), terms, limits.records);
+  const recordRows = findRecords(directories, terms, limits.records);
   return [
     ...buildSection("documents", documentRows, (row) => ({ kind: "document", row })),
     ...buildSection("tasks", taskRows, (row) => ({ kind: "task", row })),
@@ -64,23 +61,14 @@ export function listCachedItems(
   ];
 }
 
-/** What only the gateway found. It goes after the cached results, so that none of them moves. */
 export function listGatewayItems(
-  { documents, employees }: SearchTables,
+  tables: DocumentTables,
   terms: SearchTerm[],
   search: GatewaySearch,
 ): ResultItem[] {
-  if (!("result" in search) || search.result === undefined) return [];
-  const isMatch = (document: LocalDocument): boolean =>
-    matchesSearchTerms(getDocumentEntry(document, employees), terms);
-  const isNewResult = (document: Document): boolean => {
-    const cachedDocument = documents.get(document.id);
-    if (cachedDocument && (cachedDocument.deleted || isMatch(cachedDocument))) return false;
-    return search.status === "done" || isMatch(document);
-  };
-  const rows = search.result.documents.filter(isNewResult);
+  const rows = listGatewayMatches(tables, terms, search);
   if (rows.length === 0) return [];
-  const count = search.result.hasMore ? undefined : rows.length;
+  const count = "result" in search && search.result?.hasMore ? undefined : rows.length;
   return [
     { kind: "header", section: "gateway", count },
     ...rows.map((row) => ({ kind: "document", row }) as const),

@@ -1,6 +1,7 @@
 import SearchRemoveIcon from "@hugeicons/core-free-icons/SearchRemoveIcon";
 import type { ReactElement } from "react";
 
+import { GatewayFooter } from "@/features/documents/search/search-notes";
 import { usePullToRefresh } from "@/features/sync-status/use-pull-to-refresh";
 import { useTranslation } from "@/i18n";
 import { useAppSelector } from "@/state/app-state-provider";
@@ -11,7 +12,6 @@ import { ListSkeleton } from "@/ui/skeleton";
 
 import { ResultItemView } from "./result-item-view";
 import type { ResultTarget } from "./result-items";
-import { GatewayFooter } from "./search-notes";
 import { SearchStart } from "./search-start";
 import type { Search } from "./use-search";
 

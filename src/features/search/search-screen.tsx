@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { LIMITS } from "@/api/limits";
 import { RecordDetail } from "@/features/directory/record-detail";
 import { DocumentDetail } from "@/features/documents/card/document-detail";
+import { CacheOnlyNote } from "@/features/documents/search/search-notes";
 import { TaskDetail } from "@/features/tasks/detail/task-detail";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme/tokens";
@@ -16,7 +17,6 @@ import { useDetailPane } from "@/ui/use-detail-pane";
 
 import type { ResultTarget } from "./result-items";
 import { ResultList } from "./result-list";
-import { CacheOnlyNote } from "./search-notes";
 import { useRecentQueries } from "./use-recent-queries";
 import { useSearch } from "./use-search";
 

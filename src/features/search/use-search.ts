@@ -2,15 +2,15 @@ import { useIsFocused } from "expo-router";
 import { useMemo, useState } from "react";
 import { shallowEqual } from "react-redux";
 
+import { selectDirectories } from "@/features/directory/directory-search";
+import {
+  type GatewaySearch,
+  useGatewaySearch,
+} from "@/features/documents/search/use-gateway-search";
 import { parseSearchQuery, type SearchTerm } from "@/lib/search-matching";
 import { useAppSelector } from "@/state/app-state-provider";
 import type { RootState } from "@/sync/store";
-import {
-  selectDocuments,
-  selectEmployees,
-  selectRecords,
-  selectTasks,
-} from "@/sync/views/row-selectors";
+import { selectDocuments, selectEmployees, selectTasks } from "@/sync/views/row-selectors";
 
 import {
   type CachedSection,
@@ -19,7 +19,6 @@ import {
   type ResultItem,
   type SearchTables,
 } from "./result-items";
-import { type GatewaySearch, useGatewaySearch } from "./use-gateway-search";
 
 const INITIAL_LIMITS = { documents: 20, tasks: 3, records: 3 };
 const PAGE_SIZE = 50;
@@ -37,7 +36,7 @@ function selectSearchTables(state: RootState): SearchTables {
   return {
     documents: selectDocuments(state),
     tasks: selectTasks(state),
-    records: selectRecords(state),
+    directories: selectDirectories(state),
     employees: selectEmployees(state),
   };
 }

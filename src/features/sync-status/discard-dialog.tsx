@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { hasErrorCode } from "@/api/gateway-error";
+import { useFieldDescriber } from "@/features/card-fields/use-field-describer";
 import { useTranslation } from "@/i18n";
 import { useAppSelector, useSyncClient } from "@/state/app-state-provider";
 import { findDependants } from "@/sync/outbox/item-links";
@@ -29,7 +30,10 @@ export function DiscardDialog({ item, onClose }: DiscardDialogProps): ReactEleme
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const items = useAppSelector(selectOutboxItems);
   const dependants = findDependants(items, item).filter((dependant) => !isMarkItem(dependant));
-  const losses = [item, ...dependants].flatMap(listItemContent);
+  const describeField = useFieldDescriber();
+  const losses = [item, ...dependants].flatMap((action) =>
+    listItemContent(action, (field) => describeField(field).text),
+  );
 
   async function discardItem(): Promise<void> {
     setIsDiscarding(true);

@@ -1,8 +1,8 @@
 import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { shallowEqual } from "react-redux";
 
+import { useFieldDescriber } from "@/features/card-fields/use-field-describer";
 import { useTranslation } from "@/i18n";
 import { useAppSelector, useSyncClient } from "@/state/app-state-provider";
 import type { OutboxItem } from "@/sync/outbox/outbox-item";
@@ -13,7 +13,7 @@ import { InlineGroup } from "@/ui/inline-group";
 import { Text } from "@/ui/text";
 
 import { DiscardDialog } from "./discard-dialog";
-import { selectConflictDescriptions, selectFailureReason } from "./failure-reason";
+import { selectFailureReason } from "./failure-reason";
 import { getItemComment } from "./item-content";
 import { getItemTitle } from "./item-title";
 import { useShowError } from "./use-show-error";
@@ -36,10 +36,13 @@ export function FailedItem({ item, action, children }: FailedItemProps): ReactEl
   const showError = useShowError();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const reason = useAppSelector((state) => selectFailureReason(state, item, t));
-  const conflicts = useAppSelector(
-    (state) => selectConflictDescriptions(state, item, t),
-    shallowEqual,
-  );
+  const describeField = useFieldDescriber();
+  const conflicts = (item.errorDetails.conflicts ?? []).map(({ key, value, serverValue }) => {
+    const field = { documentId: item.entityId, key };
+    const { label, text } = describeField({ ...field, value });
+    const serverText = describeField({ ...field, value: serverValue }).text;
+    return t("sync.conflict", { field: label, value: text, serverValue: serverText });
+  });
   const title = getItemTitle(item, t);
   const comment = getItemComment(item);
   const notes = comment ? [t("sync.comment", { comment })] : conflicts;

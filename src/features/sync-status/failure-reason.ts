@@ -1,12 +1,7 @@
 import type { TFunction } from "@/i18n";
 import type { OutboxItem } from "@/sync/outbox/outbox-item";
 import type { RootState } from "@/sync/store";
-import {
-  selectDocuments,
-  selectDocumentTypes,
-  selectEmployees,
-  selectRecords,
-} from "@/sync/views/row-selectors";
+import { selectDocuments, selectEmployees } from "@/sync/views/row-selectors";
 
 /** The translated reason, naming the document, employee or limit when the gateway gave one. */
 export function selectFailureReason(state: RootState, item: OutboxItem, t: TFunction): string {
@@ -20,26 +15,4 @@ export function selectFailureReason(state: RootState, item: OutboxItem, t: TFunc
   if (item.lastError === "limit_exceeded" && limit !== undefined)
     return t("sync.limitExceeded", { limit });
   return t(`errors.${item.lastError ?? "no_response"}`);
-}
-
-/** One sentence per field that someone else changed, with both values. */
-export function selectConflictDescriptions(
-  state: RootState,
-  item: OutboxItem,
-  t: TFunction,
-): string[] {
-  const typeId = selectDocuments(state).get(item.entityId)?.typeId ?? "";
-  const fields = selectDocumentTypes(state).get(typeId)?.fields ?? [];
-  return (item.errorDetails.conflicts ?? []).map(({ key, value, serverValue }) => {
-    const field = fields.find((candidate) => candidate.key === key);
-    const formatValue = (fieldValue: string): string => {
-      const record = field?.kind === "record" ? selectRecords(state).get(fieldValue) : undefined;
-      return record?.title ?? (fieldValue || t("sync.emptyValue"));
-    };
-    return t("sync.conflict", {
-      field: field?.label ?? key ?? t("sync.documentName"),
-      value: formatValue(value),
-      serverValue: formatValue(serverValue),
-    });
-  });
 }

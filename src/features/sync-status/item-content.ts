@@ -1,3 +1,4 @@
+import type { FieldValue } from "@/features/card-fields/use-field-describer";
 import { getItemFile, type OutboxAction } from "@/sync/outbox/outbox-item";
 
 export type ItemContent = { kind: "file" | "comment" | "taskText" | "fieldValue"; text: string };
@@ -7,7 +8,10 @@ export function getItemComment(action: OutboxAction): string | null {
 }
 
 /** The file and the text that exist only in this item, and that Discard therefore loses. */
-export function listItemContent(action: OutboxAction): ItemContent[] {
+export function listItemContent(
+  action: OutboxAction,
+  formatField: (field: FieldValue) => string,
+): ItemContent[] {
   const content: ItemContent[] = [
     { kind: "file", text: getItemFile(action)?.fileName ?? "" },
     { kind: "comment", text: getItemComment(action) ?? "" },
@@ -17,8 +21,13 @@ export function listItemContent(action: OutboxAction): ItemContent[] {
     },
   ];
   if (action.entity === "document" && action.op === "update") {
-    for (const { value } of action.payload.changes)
-      content.push({ kind: "fieldValue", text: value });
+    for (const { key, value } of action.payload.changes) {
+      if (value === "") continue;
+      content.push({
+        kind: "fieldValue",
+        text: formatField({ documentId: action.entityId, key, value }),
+      });
+    }
   }
   return content.filter(({ text }) => text !== "");
 }

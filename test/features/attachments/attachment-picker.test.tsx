@@ -25,3 +25,16 @@ it("adds nothing past the limit and names it", async () => {
   expect(screen.getByText("A task can have up to 100 attachments.")).toBeOnTheScreen();
   expect(screen.getByText("Done · 100")).toBeOnTheScreen();
 });
+
+it("attaches a document that only the gateway finds", async () => {
+  const app = await renderApp({ path: "/task/new" });
+  await app.syncNow();
+  app.gateway.store.upsertRows({ documents });
+  await pressButton("Attach a document or record");
+  await typeText("Name or number", "lease");
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: /^Lease/ }));
+  await pressButton("Done · 1");
+
+  expect(await screen.findByRole("button", { name: "Remove Lease" })).toBeOnTheScreen();
+});

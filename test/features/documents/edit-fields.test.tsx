@@ -66,7 +66,7 @@ it("saves an edit although an untouched required field is empty", async () => {
 it.each([
   [/^Amount/, "1,200", "This could mean 1200 or 1.200. Enter one of the two"],
   ["Name", " ", "Enter a name"],
-  ["Name", "я".repeat(256), "Shorten this to 255 characters. It has 256"],
+  ["Name", "я".repeat(256), "Use up to 255 characters. There are 256 now."],
 ])("refuses invalid input in %s with the cause", async (label, text, message) => {
   const app = await openFields();
 
@@ -97,4 +97,38 @@ it("keeps the input when the edit cannot be stored", async () => {
 
   expect(await screen.findByText(/Could not save on this device/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Office lease");
+});
+
+it("asks before leaving values that could not be stored", async () => {
+  const app = await openFields();
+  app.adapters.storage.setWritesFailing(true);
+  await typeText("Name", "Amended contract");
+  await screen.findByText(/The draft is not saved/);
+
+  await pressButton("Close");
+
+  expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
+});
+
+it("says on the card that typed values are not saved", async () => {
+  await openFields();
+  await typeText("Name", "Amended contract");
+
+  await pressButton("Close");
+
+  expect(await screen.findByText("Your changes to the fields are not saved.")).toBeOnTheScreen();
+});
+
+it("shows the typed values when the card becomes read-only under the form", async () => {
+  const app = await openFields();
+  await typeText("Name", "Amended contract");
+  await app.syncNow();
+
+  const { documents } = app.gateway.store.getRows();
+  app.gateway.store.upsertRows({
+    documents: documents.map((row) => ({ ...row, status: "obsolete" })),
+  });
+  await app.syncNow();
+
+  expect(await screen.findByText("Amended contract")).toBeOnTheScreen();
 });

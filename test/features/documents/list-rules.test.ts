@@ -5,7 +5,7 @@ import { buildDocument } from "../../../dev/fake-gateway/row-builders";
 const NOW_MS = new Date(2027, 0, 20, 12).getTime();
 
 function listItemNames(...documents: ReturnType<typeof buildDocument>[]) {
-  const rows = sortDocuments(new Map(documents.map((document) => [document.id, document])));
+  const rows = sortDocuments(documents);
   return groupDocuments(rows, NOW_MS).map((item) => ("id" in item ? item.id : item.groupName));
 }
 

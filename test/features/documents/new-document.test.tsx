@@ -117,3 +117,23 @@ it("removes a discarded draft with its file", async () => {
 
   await waitFor(() => expect(app.adapters.files.filesByPath.size).toBe(0));
 });
+
+it("restores a typed value when its type is chosen again", async () => {
+  await renderForm();
+  await chooseType("Contract");
+  await typeText(/^Amount/, "900");
+  await chooseType("Memo");
+
+  await chooseType("Contract");
+
+  expect(await screen.findByLabelText(/^Amount/)).toHaveDisplayValue("900");
+});
+
+it("asks before it deletes the draft's file", async () => {
+  await renderForm();
+  await fillMemo();
+
+  await pressButton("Remove Order 5.txt");
+
+  expect(await screen.findByText("Delete the file from the draft?")).toBeOnTheScreen();
+});

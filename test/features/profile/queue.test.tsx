@@ -1,6 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildAssignment, buildDocument } from "../../../dev/fake-gateway/row-builders";
+import {
+  buildAssignment,
+  buildDocument,
+  buildRecord,
+} from "../../../dev/fake-gateway/row-builders";
 import { buildCompletionAction, buildStartTaskAction } from "../../support/outbox-actions";
 import { renderApp } from "../../support/render-app";
 import { buildNewVersion } from "../../sync/action-builders";
@@ -152,4 +156,21 @@ it("shares the file of a version that the gateway refused", async () => {
       expect.objectContaining({ fileName: "terms.txt" }),
     ),
   );
+});
+
+it("names a directory record, not its id, among the losses", async () => {
+  const record = buildRecord({ title: "Northwind Ltd" });
+  const app = await renderApp({
+    path: "/profile",
+    rows: { documents: [contract], records: [record] },
+  });
+  const payload = { changes: [{ key: "supplier", baseValue: "", value: record.id }] };
+  app.gateway.refuseNextItem(403, "no_rights");
+  await app.client.outbox.enqueueActions([
+    { entity: "document", op: "update", entityId: contract.id, title: contract.name, payload },
+  ]);
+
+  fireEvent.press(await screen.findByRole("button", { name: "Discard" }));
+
+  expect(await screen.findByText("• The value “Northwind Ltd”")).toBeOnTheScreen();
 });

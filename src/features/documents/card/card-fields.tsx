@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useFieldFormatter } from "@/features/card-fields/use-field-formatter";
 import { useEmployeeNames } from "@/features/people/use-employee-names";
 import { useTranslation } from "@/i18n";
 import { useFormatters } from "@/i18n/formatters";
@@ -10,7 +11,6 @@ import type { LocalDocument } from "@/sync/views/local-rows";
 import { selectDocumentTypes, selectRecords } from "@/sync/views/row-selectors";
 import { KeyValueRow } from "@/ui/key-value-row";
 
-import { useFieldFormatter } from "../use-field-formatter";
 import { useTypeFields } from "../use-type-fields";
 
 export function CardFields({ document }: { document: LocalDocument }): ReactElement {
@@ -44,7 +44,7 @@ export function CardFields({ document }: { document: LocalDocument }): ReactElem
         );
       })}
       {entriesOutsideType.map(([key, value]) => (
-        <KeyValueRow key={key} label={key} value={value} />
+        <KeyValueRow key={key} label={key} value={records.get(value)?.title ?? value} />
       ))}
       <KeyValueRow label={t("documents.author")} value={getEmployeeName(authorId)} />
       <KeyValueRow label={t("documents.created")} value={formatDate(createdAt)} />

@@ -1,8 +1,11 @@
 import Copy01Icon from "@hugeicons/core-free-icons/Copy01Icon";
+import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon";
 import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon";
 import { createSelector } from "@reduxjs/toolkit";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { buildNoticeReadMark } from "@/features/sync-status/notice-read-mark";
 import { useShowError } from "@/features/sync-status/use-show-error";
 import { useTranslation } from "@/i18n";
 import { useAppSelector, useSyncClient } from "@/state/app-state-provider";
@@ -11,6 +14,7 @@ import { selectNotifications } from "@/sync/views/row-selectors";
 import { Banner } from "@/ui/banner";
 
 import { getReadOnlyReason } from "../document-rules";
+import { selectFieldDraft } from "../fields/field-drafts";
 import { DocumentFailure } from "./document-failure";
 
 const selectUnreadConflicts = createSelector([selectNotifications], (notifications) =>
@@ -21,23 +25,16 @@ export function CardNotices({ document }: { document: LocalDocument }): ReactEle
   const { t } = useTranslation();
   const { outbox } = useSyncClient();
   const showError = useShowError();
+  const hasFieldDraft = useAppSelector(
+    (state) => selectFieldDraft(state, document.id) !== undefined,
+  );
   const readOnlyReason = getReadOnlyReason(document);
   const conflicts = useAppSelector(selectUnreadConflicts).filter(
     ({ refId }) => refId === document.id,
   );
 
   function acknowledgeConflicts(): void {
-    outbox
-      .enqueueActions(
-        conflicts.map(({ id, title }) => ({
-          entity: "notification",
-          op: "update",
-          entityId: id,
-          title,
-          payload: { read: true },
-        })),
-      )
-      .catch(showError);
+    outbox.enqueueActions(conflicts.map(buildNoticeReadMark)).catch(showError);
   }
 
   return (
@@ -49,6 +46,17 @@ export function CardNotices({ document }: { document: LocalDocument }): ReactEle
           tone="warning"
           message={t("notifications.versionConflictHint")}
           action={{ label: t("documents.card.acknowledge"), onPress: acknowledgeConflicts }}
+        />
+      )}
+      {hasFieldDraft && (
+        <Banner
+          icon={PencilEdit02Icon}
+          tone="warning"
+          message={t("documents.card.unsavedFields")}
+          action={{
+            label: t("documents.card.continueEditing"),
+            onPress: () => router.navigate(`/document/${document.id}/fields`),
+          }}
         />
       )}
       {readOnlyReason !== null && (

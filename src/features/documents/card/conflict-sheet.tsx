@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import type { FieldChange } from "@/api/generated/types.gen";
+import { useFieldDescriber } from "@/features/card-fields/use-field-describer";
 import { useExclusiveTask } from "@/features/viewer/editing/use-exclusive-task";
 import { useTranslation } from "@/i18n";
 import { useSyncClient } from "@/state/app-state-provider";
@@ -12,22 +13,19 @@ import { ErrorText } from "@/ui/field";
 import { Section } from "@/ui/section";
 import { Sheet } from "@/ui/sheet";
 
-import { useFieldFormatter } from "../use-field-formatter";
-import { useTypeFields } from "../use-type-fields";
 import { type ConflictItem, resolveConflicts } from "./resolve-conflicts";
 
 type ConflictSheetProps = {
   item: ConflictItem;
-  typeId: string;
+
   isOpen: boolean;
   onClose: () => void;
 };
 
-export function ConflictSheet({ item, typeId, ...sheetProps }: ConflictSheetProps): ReactElement {
+export function ConflictSheet({ item, ...sheetProps }: ConflictSheetProps): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useSyncClient();
-  const typeFields = useTypeFields(typeId);
-  const formatValue = useFieldFormatter();
+  const describeField = useFieldDescriber();
   const { runTask, isRunning, errorMessage } = useExclusiveTask();
   const [serverKeys, setServerKeys] = useState<FieldChange["key"][]>([]);
 
@@ -51,23 +49,22 @@ export function ConflictSheet({ item, typeId, ...sheetProps }: ConflictSheetProp
       }
     >
       {item.errorDetails.conflicts?.map(({ key, value, serverValue }) => {
-        const field = typeFields.find((candidate) => candidate.key === key);
-        const label = field?.label ?? key ?? t("documents.name");
+        const field = { documentId: item.entityId, key };
+        const { label, text } = describeField({ ...field, value });
         const otherKeys = serverKeys.filter((serverKey) => serverKey !== key);
-        const getTitle = (text: string): string =>
-          text === "" ? t("documents.conflict.empty") : formatValue(field?.kind ?? "text", text);
+
         return (
           <Section key={key ?? ""} title={label}>
             <View role="radiogroup" aria-label={label}>
               <Card>
                 <RadioRow
-                  title={getTitle(value)}
+                  title={text}
                   subtitle={t("documents.conflict.mine")}
                   isChecked={!serverKeys.includes(key)}
                   onPress={() => setServerKeys(otherKeys)}
                 />
                 <RadioRow
-                  title={getTitle(serverValue)}
+                  title={describeField({ ...field, value: serverValue }).text}
                   subtitle={t("documents.conflict.server")}
                   isChecked={serverKeys.includes(key)}
                   onPress={() => setServerKeys([...otherKeys, key])}

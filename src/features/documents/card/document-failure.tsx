@@ -36,7 +36,7 @@ export function DocumentFailure({ document }: { document: LocalDocument }): Reac
         <ConflictSheet
           key={item.id}
           item={item}
-          typeId={document.typeId}
+
           isOpen={openItemId === item.id}
           onClose={() => setOpenItemId(null)}
         />

@@ -1,6 +1,7 @@
 import { z, type ZodType } from "zod";
 
 import { LIMITS } from "@/api/limits";
+import { getLengthError } from "@/features/drafts/length-error";
 import type { TFunction } from "@/i18n";
 import type { Language } from "@/i18n/language";
 import { getTextLength } from "@/lib/text-length";
@@ -21,8 +22,8 @@ function getEntryError(entry: CardEntry, { t, language }: EntryRules): string | 
   if (length === 0 && key === null) return t("documents.fields.nameRequired");
   if (length === 0) return isRequired ? t("documents.fields.required") : null;
   const limit = key === null ? LIMITS.documentNameLength : LIMITS.fieldValueLength;
-  if (length > limit) return t("documents.fields.tooLong", { limit, length });
-  if (kind !== "number") return null;
+  const lengthError = getLengthError(text, limit, t);
+  if (lengthError !== null || kind !== "number") return lengthError;
 
   const number = parseNumberInput(text, language);
   if (number.status === "valid") return null;

@@ -4,6 +4,7 @@ import { revalidateLogic, useStore } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { z } from "zod";
 
+import { BarError } from "@/features/drafts/bar-error";
 import { useLanguage, useTranslation } from "@/i18n";
 import type { LocalDocument } from "@/sync/views/local-rows";
 import { ActionBar } from "@/ui/action-bar";
@@ -24,7 +25,7 @@ import { useSingleSubmit } from "./use-single-submit";
 export function FieldsForm({ document }: { document: LocalDocument }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { initialEntries, refusedItem, isRestored, ...edit } = useFieldEdit(document);
+  const { initialEntries, refusedItem, isRestored, draft, ...edit } = useFieldEdit(document);
   const { submitOnce, reportInvalid } = useSingleSubmit();
   const isNewCard = refusedItem?.op === "create";
   const form = useAppForm({
@@ -47,7 +48,7 @@ export function FieldsForm({ document }: { document: LocalDocument }): ReactElem
       <ScreenHeader
         title={t("documents.card.editFields")}
         navigation="close"
-        actions={hasEdits && <DiscardButton onDiscard={edit.discardDraft} />}
+        actions={hasEdits && <DiscardButton onDiscard={draft.discardDraft} />}
       />
       <FormBody>
         {refusedItem?.lastError && (
@@ -62,8 +63,10 @@ export function FieldsForm({ document }: { document: LocalDocument }): ReactElem
         <EntryInputs form={form} fields={{ entries: "entries" }} />
       </FormBody>
       <ActionBar>
+        <BarError message={draft.errorMessage} />
         <Button isExpanded label={t("common.save")} onPress={() => void form.handleSubmit()} />
       </ActionBar>
+      {draft.leaveDialog}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactElement, useState } from "react";
 
+import { isDateValue, useFieldFormatter } from "@/features/card-fields/use-field-formatter";
 import { useDatePicker } from "@/features/dates/use-date-picker";
 import { RecordPicker } from "@/features/directory/record-picker";
 import { useTranslation } from "@/i18n";
@@ -11,8 +12,6 @@ import { useAdapters } from "@/state/app-state-provider";
 import { getFieldError } from "@/ui/form/field-error";
 import { useFieldContext } from "@/ui/form/form-context";
 import { PickerField } from "@/ui/picker-field";
-
-import { isDateValue, useFieldFormatter } from "../use-field-formatter";
 
 type InputProps = { label: string; title: string };
 

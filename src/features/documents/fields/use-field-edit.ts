@@ -1,23 +1,17 @@
 import { useState } from "react";
-import { z } from "zod";
 
+import { type FormDraft, useFormDraft } from "@/features/drafts/use-form-draft";
 import { useShowError } from "@/features/sync-status/use-show-error";
 import { useLanguage, useTranslation } from "@/i18n";
 import { useSyncClient } from "@/state/app-state-provider";
-import { defineStoredCollection } from "@/sync/stored-values/definitions";
 import type { LocalDocument } from "@/sync/views/local-rows";
-import { goBack } from "@/ui/go-back";
 import { useShowSnackbar } from "@/ui/snackbar";
 
 import { type CorrectableItem, selectCorrectableItem } from "../document-rules";
 import { useTypeFields } from "../use-type-fields";
-import { buildEntries, type CardEntry, editedInputSchema, listEditedInputs } from "./card-entries";
+import { buildEntries, type CardEntry, type EditedInput, listEditedInputs } from "./card-entries";
+import { fieldDraftCollection, selectFieldDraft } from "./field-drafts";
 import { listRefusedInputs, saveEntries } from "./save-entries";
-
-const fieldDrafts = defineStoredCollection({
-  key: "fieldDrafts",
-  schema: z.array(editedInputSchema),
-});
 
 type FieldEdit = {
   /** Captured at opening, so a pull changes neither the inputs nor their base values. */
@@ -25,7 +19,7 @@ type FieldEdit = {
   refusedItem: CorrectableItem | undefined;
   isRestored: boolean;
   saveDraft: (entries: readonly CardEntry[]) => void;
-  discardDraft: () => void;
+  draft: FormDraft<EditedInput[]>;
   saveEdit: (entries: readonly CardEntry[]) => Promise<void>;
 };
 
@@ -37,37 +31,40 @@ export function useFieldEdit(document: LocalDocument): FieldEdit {
   const showError = useShowError();
   const typeFields = useTypeFields(document.typeId);
   const [opening] = useState(() => {
-    const draft = fieldDrafts.selectEntries(store.getState()).get(document.id);
+    const savedInputs = selectFieldDraft(store.getState(), document.id);
     const refusedItem = selectCorrectableItem(store.getState(), document.id);
     const editedInputs = [
-      ...(draft ?? []),
+      ...(savedInputs ?? []),
       ...listRefusedInputs(refusedItem, typeFields, language),
     ];
     const nameLabel = t("documents.name");
     const source = { card: document, typeFields, editedInputs, nameLabel, language };
-    return { initialEntries: buildEntries(source), refusedItem, isRestored: draft !== undefined };
+    return {
+      initialEntries: buildEntries(source),
+      refusedItem,
+      isRestored: savedInputs !== undefined,
+    };
   });
 
-  const removeDraft = (): void =>
-    void storedValues.removeEntry(fieldDrafts, document.id).catch(showError);
+  const draft = useFormDraft((inputs: EditedInput[] | null) =>
+    inputs
+      ? storedValues.setEntry(fieldDraftCollection, document.id, inputs)
+      : storedValues.removeEntry(fieldDraftCollection, document.id),
+  );
 
   return {
     ...opening,
+    draft,
     saveDraft(entries) {
       const inputs = listEditedInputs(entries, language);
-      if (inputs.length === 0) removeDraft();
-      else storedValues.setEntry(fieldDrafts, document.id, inputs).catch(showError);
-    },
-    discardDraft() {
-      removeDraft();
-      goBack();
+      void draft.storeDraft(inputs.length > 0 ? inputs : null);
     },
     async saveEdit(entries) {
       const { refusedItem } = opening;
       if (await saveEntries(outbox, { document, entries, language, refusedItem }))
         showSnackbar({ message: t("documents.fields.saved") });
-      removeDraft();
-      goBack();
+      draft.closeDraft().catch(showError);
+      draft.leaveEditor();
     },
   };
 }

@@ -29,11 +29,11 @@ export function getActivityTime({ lastOpenedAt, updatedAt }: LocalDocument): str
 
 /** Newest first, without deleted rows. `fixedTimes` overrides the activity time by document id. */
 export function sortDocuments(
-  documents: ReadonlyMap<string, LocalDocument>,
+  documents: Iterable<LocalDocument>,
   fixedTimes?: ReadonlyMap<string, string>,
 ): DatedDocument[] {
   const rows: DatedDocument[] = [];
-  for (const document of documents.values()) {
+  for (const document of documents) {
     if (document.deleted) continue;
     rows.push({ document, time: fixedTimes?.get(document.id) ?? getActivityTime(document) });
   }

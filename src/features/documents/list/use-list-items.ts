@@ -26,7 +26,10 @@ export function useListItems(
     filter === "downloaded" ? selectFileSizes(state) : NO_FILES,
   );
   const dayStartMs = startOfDay(useNow()).getTime();
-  const rows = useMemo(() => sortDocuments(documents, fixedTimes), [documents, fixedTimes]);
+  const rows = useMemo(
+    () => sortDocuments(documents.values(), fixedTimes),
+    [documents, fixedTimes],
+  );
   return useMemo(() => {
     if (filter === "recent") return groupDocuments(rows, dayStartMs);
     return rows

@@ -3,6 +3,7 @@ import { revalidateLogic, useStore } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { z } from "zod";
 
+import { BarError } from "@/features/drafts/bar-error";
 import { useLanguage, useTranslation } from "@/i18n";
 import { useAppSelector } from "@/state/app-state-provider";
 import { ActionBar } from "@/ui/action-bar";
@@ -25,7 +26,7 @@ import { useNewDocument } from "./use-new-document";
 export function NewDocumentForm(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { initialValues, isRestored, ...newDocument } = useNewDocument();
+  const { initialValues, isRestored, draft, ...newDocument } = useNewDocument();
   const { submitOnce, reportInvalid } = useSingleSubmit();
   const hasDraft = useAppSelector((state) => selectDocumentDraft(state) !== null);
   const form = useAppForm({
@@ -67,6 +68,7 @@ export function NewDocumentForm(): ReactElement {
         <EntryInputs form={form} fields={{ entries: "entries" }} />
       </FormBody>
       <ActionBar>
+        <BarError message={draft.errorMessage} />
         <Button
           isExpanded
           label={t("documents.new.create")}
@@ -74,6 +76,7 @@ export function NewDocumentForm(): ReactElement {
           onPress={() => void form.handleSubmit()}
         />
       </ActionBar>
+      {draft.leaveDialog}
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
+import { type FormDraft, useFormDraft } from "@/features/drafts/use-form-draft";
 import { useShowError } from "@/features/sync-status/use-show-error";
 import { useLanguage, useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 import { selectDocumentTypes } from "@/sync/views/row-selectors";
-import { goBack } from "@/ui/go-back";
 import { useShowSnackbar } from "@/ui/snackbar";
 
 import {
@@ -18,6 +18,7 @@ import {
 import { buildCard } from "../fields/save-entries";
 import { createDocument } from "./create-document";
 import {
+  type DocumentDraft,
   documentDraftValue,
   DRAFT_DIRECTORY,
   type DraftFile,
@@ -29,12 +30,17 @@ export type NewDocumentValues = { typeId: string; entries: CardEntry[]; file: Dr
 type NewDocument = {
   initialValues: NewDocumentValues;
   isRestored: boolean;
-  /** Keeps the inputs that mean the same in the new type. */
+  draft: FormDraft<DocumentDraft>;
+  /** Keeps the inputs that mean the same in the new type, and restores them on a change back. */
   changeEntriesType: (entries: readonly CardEntry[], typeId: string) => CardEntry[];
   saveDraft: (values: NewDocumentValues) => void;
   discardDraft: () => void;
   saveDocument: (values: NewDocumentValues) => Promise<void>;
 };
+
+function getEntryIdentity({ key, kind, directoryName }: CardEntry): string {
+  return JSON.stringify([key, kind, directoryName]);
+}
 
 export function useNewDocument(): NewDocument {
   const { t } = useTranslation();
@@ -51,37 +57,46 @@ export function useNewDocument(): NewDocument {
   }
 
   const [{ id, ...opening }] = useState(() => {
-    const draft = selectDocumentDraft(client.store.getState());
+    const savedDraft = selectDocumentDraft(client.store.getState());
     const types = selectDocumentTypes(client.store.getState());
-    const typeId = draft && types.has(draft.typeId) ? draft.typeId : "";
-    const entries = buildTypeEntries(typeId, draft?.inputs ?? []);
-    const initialValues = { typeId, entries, file: draft?.file ?? null };
-    return { id: draft?.id ?? random.createUuid(), initialValues, isRestored: draft !== null };
+    const typeId = savedDraft && types.has(savedDraft.typeId) ? savedDraft.typeId : "";
+    const entries = buildTypeEntries(typeId, savedDraft?.inputs ?? []);
+    const initialValues = { typeId, entries, file: savedDraft?.file ?? null };
+    return {
+      id: savedDraft?.id ?? random.createUuid(),
+      initialValues,
+      isRestored: savedDraft !== null,
+    };
   });
 
+  const draft = useFormDraft((value: DocumentDraft | null) =>
+    client.storedValues.setValue(documentDraftValue, value),
+  );
+  const typedTextsRef = useRef(new Map<string, string>());
+
   async function removeDraft(): Promise<void> {
-    await client.storedValues.setValue(documentDraftValue, null);
+    await draft.closeDraft();
     await files.removeDirectory(DRAFT_DIRECTORY);
   }
 
   return {
     ...opening,
-    changeEntriesType: (entries, typeId) =>
-      buildTypeEntries(typeId, []).map((entry) => {
-        const previousEntry = entries.find(
-          ({ key, kind, directoryName }) =>
-            key === entry.key && kind === entry.kind && directoryName === entry.directoryName,
-        );
-        return { ...entry, text: previousEntry?.text ?? "" };
-      }),
+    draft,
+    changeEntriesType(entries, typeId) {
+      const typedTexts = typedTextsRef.current;
+      for (const entry of entries) typedTexts.set(getEntryIdentity(entry), entry.text);
+      return buildTypeEntries(typeId, []).map((entry) => ({
+        ...entry,
+        text: typedTexts.get(getEntryIdentity(entry)) ?? "",
+      }));
+    },
     saveDraft({ typeId, entries, file }) {
       const inputs = listEditedInputs(entries, language);
-      const draft = inputs.length > 0 || file ? { id, typeId, inputs, file } : null;
-      client.storedValues.setValue(documentDraftValue, draft).catch(showError);
+      void draft.storeDraft(inputs.length > 0 || file ? { id, typeId, inputs, file } : null);
     },
     discardDraft() {
       removeDraft().catch(showError);
-      goBack();
+      draft.leaveEditor();
     },
     async saveDocument({ typeId, entries, file }) {
       if (file === null) throw new Error("saveDocument requires a validated file");
@@ -89,7 +104,7 @@ export function useNewDocument(): NewDocument {
       await createDocument(client, { id, file, ...card });
       removeDraft().catch(showError);
       haptics.playFeedback("success");
-      router.replace(`/document/${id}`);
+      draft.leaveEditor(() => router.replace(`/document/${id}`));
       if (file.kind === "stored") showSnackbar({ message: t("documents.new.created") });
       else router.push(`/document/${id}/edit`);
     },

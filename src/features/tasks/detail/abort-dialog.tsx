@@ -1,6 +1,6 @@
-import { type ReactElement, useRef, useState } from "react";
+import type { ReactElement } from "react";
 
-import { useReportError } from "@/features/sync-status/use-show-error";
+import { useExclusiveTask } from "@/features/viewer/editing/use-exclusive-task";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 import type { LocalTask } from "@/sync/views/local-rows";
@@ -14,30 +14,20 @@ export function AbortDialog({ task: { id, subject }, onClose }: AbortDialogProps
   const { t } = useTranslation();
   const { outbox } = useSyncClient();
   const { haptics } = useAdapters();
-  const reportError = useReportError();
-  const [hasFailed, setHasFailed] = useState(false);
-  const isAbortingRef = useRef(false);
+  const { runTask, isRunning, errorMessage } = useExclusiveTask();
 
   async function abortTask(): Promise<void> {
-    if (isAbortingRef.current) return;
-    isAbortingRef.current = true;
-    try {
-      await outbox.enqueueActions([
-        {
-          entity: "task",
-          op: "update",
-          entityId: id,
-          payload: { state: "aborted" },
-          title: subject,
-        },
-      ]);
-      haptics.playFeedback("warning");
-      onClose();
-    } catch (error) {
-      reportError(error);
-      setHasFailed(true);
-      isAbortingRef.current = false;
-    }
+    await outbox.enqueueActions([
+      {
+        entity: "task",
+        op: "update",
+        entityId: id,
+        payload: { state: "aborted" },
+        title: subject,
+      },
+    ]);
+    haptics.playFeedback("warning");
+    onClose();
   }
 
   return (
@@ -47,10 +37,11 @@ export function AbortDialog({ task: { id, subject }, onClose }: AbortDialogProps
       title={t("tasks.detail.abortTitle")}
       message={t("tasks.detail.abortMessage")}
       confirmLabel={t("tasks.detail.abortConfirm")}
-      onConfirm={() => void abortTask()}
+      isLoading={isRunning}
+      onConfirm={() => runTask(abortTask)}
       onCancel={onClose}
     >
-      {hasFailed && <ErrorText message={t("common.saveFailed")} />}
+      {errorMessage !== null && <ErrorText message={errorMessage} />}
     </ConfirmDialog>
   );
 }

@@ -79,15 +79,7 @@ export function TaskForm({
       <ScreenHeader
         title={title}
         navigation="close"
-        actions={
-          <DeleteDraftButton
-            id={id}
-            onDelete={() => {
-              draft.closeDraft();
-              draft.leaveEditor();
-            }}
-          />
-        }
+        actions={<DeleteDraftButton id={id} onDelete={draft.discardDraft} />}
       />
       <FormBody ref={scrollRef}>
         {fields.map(({ name, control, isShown }) => (

@@ -35,7 +35,7 @@ export function useTaskSubmit(id: string, draft: FormDraft<TaskValues>): TaskSub
       setHasStartFailed(true);
       return false;
     }
-    draft.closeDraft();
+    draft.closeDraft().catch(reportError);
     return true;
   }
 

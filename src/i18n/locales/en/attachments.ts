@@ -8,8 +8,7 @@ export const attachments = {
     source: "Attach from",
     documents: "Documents",
     noDocuments: "No documents found",
-    noDocumentsHint:
-      "Only documents on this device are listed. Open another one from Search first.",
+    noDocumentsHint: "Search by name, number or author.",
     limit: "A task can have up to {{limit}} attachments.",
   },
 } as const;

@@ -14,8 +14,6 @@ export const sync = {
   documentChanged: "“{{name}}” changed after you reviewed it",
   performerInactive: "{{name}} no longer works here",
   limitExceeded: "A text or a list is over the limit of {{limit}}",
-  documentName: "Name",
-  emptyValue: "empty",
   conflict: "{{field}}: yours is “{{value}}”, the server has “{{serverValue}}”",
   banner: {
     offline: "Offline.",

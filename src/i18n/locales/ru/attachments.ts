@@ -11,8 +11,7 @@ export const attachments: Translation<typeof english> = {
     source: "Откуда вложить",
     documents: "Документы",
     noDocuments: "Документы не найдены",
-    noDocumentsHint:
-      "Здесь только документы с этого устройства. Другой сначала откройте через поиск.",
+    noDocumentsHint: "Ищите по названию, номеру или автору.",
     limit: "В задаче может быть не больше {{limit}} вложений.",
   },
 };

@@ -19,6 +19,8 @@ export const documents: Translation<typeof english> = {
     versions: "Версии",
     version: "Версия {{number}}",
     showAllVersions: "Показать все версии",
+    unsavedFields: "Изменения реквизитов не сохранены.",
+    continueEditing: "Продолжить",
     acknowledge: "Понятно",
     correct: "Исправить",
     unavailable: "Карточки нет на устройстве",
@@ -29,7 +31,7 @@ export const documents: Translation<typeof english> = {
     formalized: "Формализованный документ можно подписать, но не изменить.",
     obsolete: "Устаревший документ доступен только для чтения.",
     noRights: "У вас нет прав на изменение этого документа.",
-    failedItem: "Сначала повторите или отмените неотправленное изменение.",
+    failedItem: "Сначала повторите или удалите неотправленное изменение.",
     inUse: "Он подписан или вложен в задачу, которая ждёт отправки.",
   },
   deletion: {
@@ -52,6 +54,7 @@ export const documents: Translation<typeof english> = {
     chooseDate: "Выберите дату",
     saved: "Изменения сохранены",
     invalid: "Проверьте поля с ошибками",
+    unsaved: "Несохранённые изменения",
     draftRestored: "Несохранённые изменения восстановлены.",
     discard: "Сбросить",
     discardChanges: "Сбросить изменения",
@@ -59,7 +62,6 @@ export const documents: Translation<typeof english> = {
     discardMessage: "Всё, что вы здесь ввели, будет удалено. Отменить это будет нельзя.",
     nameRequired: "Введите название",
     required: "Заполните это поле",
-    tooLong: "Слишком много символов: {{length}}, а можно не больше {{limit}}",
     notNumber: "Введите число, например 1 200,50",
     ambiguousNumber: "Это может быть {{whole}} или {{fraction}}. Введите одно из двух",
   },
@@ -68,7 +70,7 @@ export const documents: Translation<typeof english> = {
     filters: {
       recent: "Недавние",
       favourites: "Избранное",
-      downloaded: "Загруженные",
+      downloaded: "Скачанные",
       drafts: "Черновики",
     },
     groups: {
@@ -81,7 +83,7 @@ export const documents: Translation<typeof english> = {
     empty: {
       recent: "Документов пока нет",
       favourites: "В избранном пусто",
-      downloaded: "Ничего не загружено",
+      downloaded: "Ничего не скачано",
       drafts: "Черновиков нет",
     },
     emptyHint: {
@@ -111,6 +113,8 @@ export const documents: Translation<typeof english> = {
       plainText: "Простой текст",
       richText: "С оформлением",
     },
+    removeFileTitle: "Удалить файл из черновика?",
+    removeFileMessage: "Его придётся отсканировать или выбрать заново.",
     blankHint: "Редактор откроется после создания черновика",
     importing: "Добавляем файл",
     cameraDenied: "У приложения нет доступа к камере, поэтому выберите файл.",

@@ -17,8 +17,6 @@ export const sync: Translation<typeof english> = {
   documentChanged: "Документ «{{name}}» изменился после того, как вы его просмотрели",
   performerInactive: "{{name}} больше не работает",
   limitExceeded: "Текст или список превышает предел: {{limit}}",
-  documentName: "Название",
-  emptyValue: "пусто",
   conflict: "{{field}}: у вас «{{value}}», на сервере «{{serverValue}}»",
   banner: {
     offline: "Нет связи.",
