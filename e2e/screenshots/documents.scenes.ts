@@ -92,3 +92,26 @@ defineScene("empty", { isSignedOut: true }, async ({ page, t, gateway, signIn })
   await signIn(await createEmployee(gateway), "/documents");
   await page.getByText(t("documents.list.empty.recent")).waitFor();
 });
+
+defineScene("unsaved-fields", { path: "/documents" }, async ({ page, t, language }) => {
+  const { id, amount } = SAMPLES[language];
+  await page.goto(`/document/${id}/fields`);
+  await page.getByLabel(amount).fill("5100000");
+  await page.goto(`/document/${id}`);
+  await page.getByText(t("documents.card.unsavedFields")).waitFor();
+});
+
+defineScene("unsaved-read-only", { path: "/documents" }, async ({ page, t, language }) => {
+  const { id, name, amount } = SAMPLES[language];
+  await page.goto(`/document/${id}/fields`);
+  await page.getByLabel(amount).fill("5100000");
+  const action = {
+    entity: "document",
+    op: "delete",
+    entityId: id,
+    title: name,
+    payload: {},
+  } as const;
+  await page.evaluate((deletion) => paraph.client.outbox.enqueueActions([deletion]), action);
+  await page.getByText(t("documents.restrictions.failedItem")).waitFor();
+});

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { TFunction } from "@/i18n";
 
 import { buildCompletionAction, buildStartTaskAction } from "../../test/support/outbox-actions";
+import { buildNewVersion } from "../../test/sync/action-builders";
 import type { Fixtures } from "../support/fixtures";
 import { defineScene } from "./support/define-scene";
 
@@ -39,6 +40,19 @@ async function fillQueue({ page, t, language, setOffline }: QueueContext) {
 }
 
 defineScene("queue", { isMain: true, path: "/profile" }, fillQueue);
+
+defineScene("unsent-file", { path: "/profile" }, async ({ page, t, language }) => {
+  await page.getByText(t("profile.allSynced")).waitFor();
+  const version = await page.evaluate(() =>
+    paraph.client.files.importFile({ fileName: "terms.txt", bytes: new Uint8Array([65]) }),
+  );
+  const actions = [version, version].map((file) => ({
+    ...buildNewVersion("unknown", { version: file }),
+    title: TEXTS[language].subject,
+  }));
+  await page.evaluate((items) => paraph.client.outbox.enqueueActions(items), actions);
+  await page.getByRole("button", { name: t("profile.saveCopy") }).waitFor();
+});
 
 defineScene("discard", { path: "/profile" }, async (context) => {
   await fillQueue(context);

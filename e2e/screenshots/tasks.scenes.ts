@@ -90,6 +90,19 @@ defineScene("attachment-picker", { path: "/task/new" }, async ({ page, t }) => {
   await page.getByRole("checkbox").nth(1).click();
 });
 
+defineScene(
+  "attachment-search",
+  { path: "/task/new" },
+  async ({ page, t, language, setOffline }) => {
+    await page.getByRole("button", { name: t("tasks.editor.attach") }).click();
+    await setOffline(true);
+    await page
+      .getByLabel(t("attachments.picker.search"))
+      .fill(language === "en" ? "contract" : "договор");
+    await page.getByText(t("search.offline")).waitFor();
+  },
+);
+
 defineScene("send", { path: "/send?recordIds=severstroy,uraltrans" }, async ({ page, t }) => {
   await page.getByText(t("tasks.editor.recipients")).waitFor();
 });

@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { chooseOption, findRow, pressButton } from "../features/inbox/inbox-actions";
+import { findRow } from "../features/inbox/inbox-actions";
 import { mountApp } from "../support/mount-app";
+import { chooseOption, pressButton } from "../support/screen-actions";
 import { createEmployee, startTestGateway, type TestGateway } from "../support/test-gateway";
 
 const SUBJECT = "Check the stock count";

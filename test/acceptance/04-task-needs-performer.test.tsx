@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { selectOutboxItems } from "@/sync/outbox/outbox-slice";
 
-import { pressButton, typeText } from "../features/tasks/editor-actions";
 import { mountApp } from "../support/mount-app";
+import { pressButton, typeText } from "../support/screen-actions";
 import { createEmployee, startTestGateway, type TestGateway } from "../support/test-gateway";
 
 let gateway: TestGateway;

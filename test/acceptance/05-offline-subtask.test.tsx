@@ -2,8 +2,9 @@ import { waitFor } from "@testing-library/react-native";
 
 import { selectPendingCount } from "@/sync/outbox/outbox-selectors";
 
-import { fillTask, pressButton, submitEditor } from "../features/tasks/editor-actions";
+import { fillTask, submitEditor } from "../features/tasks/editor-actions";
 import { mountApp } from "../support/mount-app";
+import { pressButton } from "../support/screen-actions";
 import { createEmployee, startTestGateway, type TestGateway } from "../support/test-gateway";
 
 let gateway: TestGateway;

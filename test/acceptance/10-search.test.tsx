@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { typeText } from "../features/documents/document-fixture";
 import { findRow, queryRow } from "../features/inbox/inbox-actions";
 import { mountApp } from "../support/mount-app";
+import { typeText } from "../support/screen-actions";
 import { createEmployee, startTestGateway, type TestGateway } from "../support/test-gateway";
 
 const FIELD_LABEL = "Name, number or author";

@@ -5,14 +5,10 @@ import { createSyncClient } from "@/sync/sync-client";
 import { selectAssignments, selectDocuments } from "@/sync/views/row-selectors";
 
 import { createFakeAdapters } from "../fakes/fake-adapters";
-import {
-  choosePerformers,
-  pressButton,
-  submitEditor,
-  typeText,
-} from "../features/tasks/editor-actions";
+import { choosePerformers, submitEditor } from "../features/tasks/editor-actions";
 import { addCleanup } from "../support/cleanup";
 import { mountApp } from "../support/mount-app";
+import { pressButton, typeText } from "../support/screen-actions";
 import { createEmployee, startTestGateway, type TestGateway } from "../support/test-gateway";
 
 let gateway: TestGateway;

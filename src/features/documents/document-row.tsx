@@ -31,8 +31,8 @@ export function DocumentRow(props: DocumentRowProps): ReactElement {
   const syncLabel = useSyncStateLabel(syncState);
   const statusLabel = status === "active" ? null : t(`documents.statuses.${status}`);
   const latestVersion = document.versions.at(-1);
-  const spokenParts = [name, statusLabel, regNumber, authorName, syncLabel];
-  if (favourite) spokenParts.push(t("documents.favourite"));
+  const labelParts = [name, statusLabel, regNumber, authorName, syncLabel];
+  if (favourite) labelParts.push(t("documents.favourite"));
 
   function renderMatches(text: string, field?: "number"): ReactElement {
     const ranges = terms ? findHighlightRanges(text, terms, field) : [];
@@ -41,7 +41,7 @@ export function DocumentRow(props: DocumentRowProps): ReactElement {
 
   return (
     <ListRow
-      aria-label={spokenParts.filter(Boolean).join(", ")}
+      aria-label={labelParts.filter(Boolean).join(", ")}
       leading={<FileTile fileName={latestVersion?.fileName ?? ""} />}
       title={renderMatches(name)}
       subtitle={

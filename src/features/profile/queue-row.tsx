@@ -6,10 +6,6 @@ import { StyleSheet, View } from "react-native";
 import { FailedItem } from "@/features/sync-status/failed-item";
 import { getItemTitle } from "@/features/sync-status/item-title";
 import { useTranslation } from "@/i18n";
-import { useFormatters } from "@/i18n/formatters";
-import { useAppSelector } from "@/state/app-state-provider";
-import { useNow } from "@/state/use-now";
-import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
 import { getItemFile, isFailedItem, type OutboxItem } from "@/sync/outbox/outbox-item";
 import { spacing } from "@/theme/tokens";
 import { Icon } from "@/ui/icon";
@@ -17,8 +13,7 @@ import { Text } from "@/ui/text";
 
 import { getReviewHref } from "./review-href";
 import { ShareFileButton } from "./share-file-button";
-
-const COUNTDOWN_INTERVAL_MS = 1000;
+import { WaitReason } from "./wait-reason";
 
 function FailedRow({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
@@ -45,30 +40,11 @@ export function QueueRow({ item }: { item: OutboxItem }): ReactElement {
           {getItemTitle(item, t)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          <WaitReason nextAttemptAt={item.nextAttemptAt} />
+          <WaitReason item={item} />
         </Text>
       </View>
     </View>
   );
-}
-
-function WaitReason({ nextAttemptAt }: { nextAttemptAt: string | null }): ReactElement | string {
-  const { t } = useTranslation();
-  const { connection, problem } = useAppSelector(selectSyncStatus);
-  if (problem === "sessionExpired") return t("profile.waitingForSignIn");
-  if (connection === "offline") return t("profile.waitingForConnection");
-  return nextAttemptAt === null ? (
-    t("profile.waitingToSend")
-  ) : (
-    <Countdown nextAttemptAt={nextAttemptAt} />
-  );
-}
-
-function Countdown({ nextAttemptAt }: { nextAttemptAt: string }): string {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
-  const delayMs = Date.parse(nextAttemptAt) - useNow(COUNTDOWN_INTERVAL_MS).getTime();
-  return t("profile.nextAttempt", { duration: formatDuration(delayMs) });
 }
 
 const styles = StyleSheet.create({

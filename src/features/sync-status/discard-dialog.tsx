@@ -31,7 +31,7 @@ export function DiscardDialog({ item, onClose }: DiscardDialogProps): ReactEleme
   const items = useAppSelector(selectOutboxItems);
   const dependants = findDependants(items, item).filter((dependant) => !isMarkItem(dependant));
   const describeField = useFieldDescriber();
-  const losses = [item, ...dependants].flatMap((action) =>
+  const lostContent = [item, ...dependants].flatMap((action) =>
     listItemContent(action, (field) => describeField(field).text),
   );
 
@@ -70,7 +70,7 @@ export function DiscardDialog({ item, onClose }: DiscardDialogProps): ReactEleme
       />
       <BulletList
         title={t("sync.discardDialog.losses")}
-        lines={losses.map(({ kind, text }) => t(`sync.discardDialog.${kind}`, { text }))}
+        lines={lostContent.map(({ kind, text }) => t(`sync.discardDialog.${kind}`, { text }))}
       />
     </ConfirmDialog>
   );

@@ -11,6 +11,7 @@ import { useAnnouncement } from "@/ui/use-announcement";
 
 import { getBannerContent } from "./banner-content";
 import type { BannerState } from "./banner-state";
+import { openTab } from "./open-tab";
 import { useBannerStates } from "./use-banner-states";
 import { useShowError } from "./use-show-error";
 
@@ -45,7 +46,7 @@ function StateBanner({ state }: { state: BannerState }): ReactElement {
     onPress: () => void client.requestSync("manual"),
   };
   const actions: Partial<Record<BannerKind, { label: string; onPress: () => void }>> = {
-    failed: { label: t("sync.show"), onPress: () => router.navigate("/profile") },
+    failed: { label: t("sync.show"), onPress: () => openTab("/profile") },
     sessionExpired: { label: t("sync.signIn"), onPress: () => router.navigate("/sign-in") },
     serverRestored: {
       label: t("sync.banner.acknowledge"),

@@ -8,7 +8,7 @@ import { createDownloadScheduler } from "./download-scheduler";
 import type { DownloadOutcome } from "./downloader";
 import { evictFiles } from "./evict-files";
 import { type FileContext, PARTIAL_DIRECTORY, TEMPORARY_DIRECTORY } from "./file-context";
-import { leaseFiles, recordOpening, releaseQueuedImports } from "./file-leases";
+import { leaseFiles, recordFileAccess, releaseQueuedImports } from "./file-leases";
 import { cacheLimitBytesValue, pinnedVersionsValue } from "./file-settings";
 import { filesSlice } from "./files-slice";
 import { type FileSource, importFile } from "./import-file";
@@ -73,7 +73,7 @@ export function createFileCache(
   return {
     async importFile(source) {
       const version = await importFile(context, source);
-      recordOpening(context, [version.hashSha256]);
+      recordFileAccess(context, [version.hashSha256]);
       return version;
     },
     downloadVersion: (version) => scheduler.requestFiles(listVersionFiles(version)),

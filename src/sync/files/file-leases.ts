@@ -5,7 +5,7 @@ import { listUnsentHashes } from "./retention";
 /** Older entries count as never opened, which is where eviction starts anyway. */
 const MAX_OPENED_HASH_COUNT = 2000;
 
-export function recordOpening(context: FileContext, hashes: readonly string[]): void {
+export function recordFileAccess(context: FileContext, hashes: readonly string[]): void {
   const { adapters, storedValues } = context;
   const otherHashes = storedValues
     .getValue(openedHashesValue)
@@ -19,7 +19,7 @@ export function recordOpening(context: FileContext, hashes: readonly string[]): 
 export function leaseFiles(context: FileContext, hashes: readonly string[]): () => void {
   const leases = hashes.map((hashSha256) => ({ hashSha256, isImport: false }));
   for (const lease of leases) context.leases.add(lease);
-  recordOpening(context, hashes);
+  recordFileAccess(context, hashes);
   return () => {
     for (const lease of leases) context.leases.delete(lease);
   };

@@ -8,7 +8,8 @@ import {
   buildVersion,
 } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { findRow, listDecisions, pressButton } from "../inbox/inbox-actions";
+import { pressButton } from "../../support/screen-actions";
+import { findRow, listDecisions } from "../inbox/inbox-actions";
 
 const document = buildDocument({ name: "Supply contract" });
 const revisedDocument = {

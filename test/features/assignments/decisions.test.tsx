@@ -4,7 +4,8 @@ import type { Assignment } from "@/api/generated";
 
 import { buildAssignment, FAKE_COLLEAGUE } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { listDecisions, pressButton } from "../inbox/inbox-actions";
+import { pressButton } from "../../support/screen-actions";
+import { listDecisions } from "../inbox/inbox-actions";
 
 const PATH = "/assignment/budget";
 

@@ -6,7 +6,8 @@ import {
   buildDocument,
 } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { findRow, pressButton } from "../inbox/inbox-actions";
+import { pressButton } from "../../support/screen-actions";
+import { findRow } from "../inbox/inbox-actions";
 
 const documents = [buildDocument(), buildDocument()];
 const assignments = documents.map(({ id: refId }, index) =>

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildDocument } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { pressButton, typeText } from "../tasks/editor-actions";
+import { pressButton, typeText } from "../../support/screen-actions";
 
 const documents = [buildDocument(), buildDocument({ name: "Lease", regNumber: "Р-17" })];
 

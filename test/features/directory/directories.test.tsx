@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { buildRecord, FAKE_COLLEAGUE } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { choosePerformers, pressButton, submitEditor, typeText } from "../tasks/editor-actions";
+import { pressButton, typeText } from "../../support/screen-actions";
+import { choosePerformers, submitEditor } from "../tasks/editor-actions";
 import { waitForItems } from "../tasks/task-fixture";
 
 const rows = {

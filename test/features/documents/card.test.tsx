@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildNotification, FAKE_COLLEAGUE } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { pressButton } from "../inbox/inbox-actions";
+import { pressButton } from "../../support/screen-actions";
 import { buildContract, renderCard } from "./document-fixture";
 
 it("shows number and date fields in the reader's format", async () => {
@@ -74,7 +74,7 @@ it("says that an unknown document was not found", async () => {
   expect(await screen.findByText("Document not found")).toBeOnTheScreen();
 });
 
-it("explains an uncached card offline and opens it after reconnection", async () => {
+it("opens an uncached card after reconnection", async () => {
   const app = await renderApp();
   await app.setOffline(true);
   app.gateway.store.upsertRows({ documents: [buildContract()] });

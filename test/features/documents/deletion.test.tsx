@@ -2,14 +2,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildStartTaskAction } from "../../support/outbox-actions";
 import { renderApp } from "../../support/render-app";
-import { chooseOption, pressButton } from "../inbox/inbox-actions";
-import {
-  chooseMenuAction,
-  listQueuedItems,
-  renderCard,
-  TYPE_ROWS,
-  typeText,
-} from "./document-fixture";
+import { chooseOption, pressButton, typeText } from "../../support/screen-actions";
+import { chooseMenuAction, listQueuedItems, renderCard, TYPE_ROWS } from "./document-fixture";
 
 async function deleteDraft() {
   await chooseMenuAction("Delete draft");

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { Document, DocumentTypeField, SyncChanges } from "@/api/generated";
 import { selectUnsyncedItems } from "@/sync/outbox/outbox-selectors";
@@ -10,7 +10,7 @@ import {
   buildRecord,
 } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { pressButton } from "../inbox/inbox-actions";
+import { pressButton } from "../../support/screen-actions";
 
 function buildField(key: string, label: string, kind: DocumentTypeField["kind"]) {
   const directoryName = kind === "record" ? "Counterparties" : null;
@@ -57,10 +57,6 @@ export async function renderCard(overrides: Partial<Document> = {}, rows?: Parti
 export async function chooseMenuAction(name: string) {
   await pressButton("More actions");
   await pressButton(name);
-}
-
-export async function typeText(label: string | RegExp, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export function listQueuedItems({ client }: { client: SyncClient }) {

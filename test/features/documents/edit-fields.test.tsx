@@ -1,13 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton } from "../inbox/inbox-actions";
-import {
-  buildContract,
-  chooseMenuAction,
-  listQueuedItems,
-  renderCard,
-  typeText,
-} from "./document-fixture";
+import { pressButton, typeText } from "../../support/screen-actions";
+import { buildContract, chooseMenuAction, listQueuedItems, renderCard } from "./document-fixture";
 
 async function openFields(...cardOptions: Parameters<typeof renderCard>) {
   const app = await renderCard(...cardOptions);

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildDocument } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { chooseOption, findRow, pressButton } from "../inbox/inbox-actions";
+import { chooseOption, pressButton } from "../../support/screen-actions";
+import { findRow } from "../inbox/inbox-actions";
 
 const documents = [
   buildDocument({ name: "Doc: lease", updatedAt: "2020-01-03T00:00:00.000Z" }),

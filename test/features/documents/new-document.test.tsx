@@ -3,8 +3,8 @@ import { fireEvent, screen, waitFor, within } from "@testing-library/react-nativ
 import { LIMITS } from "@/api/limits";
 
 import { renderApp } from "../../support/render-app";
-import { chooseOption, pressButton } from "../inbox/inbox-actions";
-import { listQueuedItems, TYPE_ROWS, typeText } from "./document-fixture";
+import { chooseOption, pressButton, typeText } from "../../support/screen-actions";
+import { listQueuedItems, TYPE_ROWS } from "./document-fixture";
 
 const CONTENT = Buffer.from("Приказ № 5");
 

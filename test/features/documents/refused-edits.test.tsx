@@ -3,9 +3,9 @@ import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { mountApp } from "../../support/mount-app";
+import { chooseOption, pressButton, typeText } from "../../support/screen-actions";
 import { createEmployee, startTestGateway, type TestGateway } from "../../support/test-gateway";
-import { chooseOption, pressButton } from "../inbox/inbox-actions";
-import { chooseMenuAction, TYPE_ROWS, typeText } from "./document-fixture";
+import { chooseMenuAction, TYPE_ROWS } from "./document-fixture";
 
 let gateway: TestGateway;
 beforeAll(async () => {

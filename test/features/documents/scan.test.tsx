@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { renderApp } from "../../support/render-app";
-import { pressButton } from "../inbox/inbox-actions";
+import { pressButton } from "../../support/screen-actions";
 import { TYPE_ROWS } from "./document-fixture";
 
 async function takePhotos(photoCount: number) {
@@ -14,6 +14,7 @@ async function takePhotos(photoCount: number) {
   }));
   camera.createPdf.mockResolvedValue(files.addSystemCacheFile("print.pdf", Buffer.from("%PDF")));
   await pressButton("Scan");
+  await screen.findByRole("button", { name: "Take photo", disabled: false });
   for (const [index, photo] of photos.entries()) {
     camera.takePhoto.mockResolvedValueOnce(photo);
     await pressButton("Take photo");

@@ -1,14 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { SyncClient } from "@/sync/sync-client";
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
-export async function chooseOption(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("radio", { name }));
-}
 
 export function findRow(subject: string) {
   return screen.findByLabelText(new RegExp(`^${subject}, `));

@@ -3,7 +3,8 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildAssignment } from "../../../dev/fake-gateway/row-builders";
 import { createFakeAdapters } from "../../fakes/fake-adapters";
 import { renderApp } from "../../support/render-app";
-import { chooseOption, findRow, pressButton, queryRow } from "./inbox-actions";
+import { chooseOption, pressButton } from "../../support/screen-actions";
+import { findRow, queryRow } from "./inbox-actions";
 
 const assignments = [
   buildAssignment({ subject: "Budget", kind: "approval" }),

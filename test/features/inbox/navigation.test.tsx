@@ -4,7 +4,8 @@ import { opensNextAssignmentValue } from "@/features/inbox/inbox-settings";
 
 import { buildAssignment } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { findRow, listDecisions, pressButton } from "./inbox-actions";
+import { pressButton } from "../../support/screen-actions";
+import { findRow, listDecisions } from "./inbox-actions";
 
 const assignments = [
   buildAssignment({ id: "first", subject: "Budget", deadline: "2099-01-01T00:00:00.000Z" }),

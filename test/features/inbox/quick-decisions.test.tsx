@@ -4,7 +4,8 @@ import * as rowModel from "@/features/inbox/row-model";
 
 import { buildAssignment, buildDocument } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { findRow, listDecisions, pressButton, queryRow } from "./inbox-actions";
+import { pressButton } from "../../support/screen-actions";
+import { findRow, listDecisions, queryRow } from "./inbox-actions";
 
 const document = buildDocument();
 const attachmentRefs = [{ kind: "document" as const, refId: document.id }];

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import {
   buildAssignment,
@@ -7,6 +8,7 @@ import {
 } from "../../../dev/fake-gateway/row-builders";
 import { buildCompletionAction, buildStartTaskAction } from "../../support/outbox-actions";
 import { renderApp } from "../../support/render-app";
+import { pressButton } from "../../support/screen-actions";
 import { buildNewVersion } from "../../sync/action-builders";
 
 const assignment = buildAssignment({ subject: "Warehouse lease" });
@@ -173,4 +175,30 @@ it("names a directory record, not its id, among the losses", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Discard" }));
 
   expect(await screen.findByText("• The value “Northwind Ltd”")).toBeOnTheScreen();
+});
+
+it("says that a change waits for a failed one", async () => {
+  const app = await renderProfile();
+  const parent = buildStartTaskAction("Audit");
+  app.gateway.refuseNextItem(403, "no_rights");
+
+  await app.client.outbox.enqueueActions([
+    parent,
+    buildStartTaskAction("Count stock", { parentTaskId: parent.entityId }),
+  ]);
+
+  expect(await screen.findByText("Held by a change that was not sent")).toBeOnTheScreen();
+});
+
+it("returns to the existing tabs when the banner of a stacked screen opens the queue", async () => {
+  const app = await renderApp({ rows: { assignments: [assignment] } });
+  app.gateway.refuseNextItem(403, "no_rights");
+  await app.client.outbox.enqueueActions([buildStartTaskAction("Audit")]);
+  await pressButton("Notices");
+  await waitFor(() => expect(app.getPathname()).toBe("/notices"));
+
+  await pressButton("Show");
+
+  await waitFor(() => expect(app.getPathname()).toBe("/profile"));
+  expect(router.canDismiss()).toBe(false);
 });

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildDocument, buildRecord, buildTask } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { typeText } from "../documents/document-fixture";
-import { findRow, pressButton, queryRow } from "../inbox/inbox-actions";
+import { pressButton, typeText } from "../../support/screen-actions";
+import { findRow, queryRow } from "../inbox/inbox-actions";
 
 const FIELD_LABEL = "Name, number or author";
 const rows = {

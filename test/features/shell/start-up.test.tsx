@@ -4,8 +4,9 @@ import { syncStatusSlice } from "@/sync/engine/sync-status-slice";
 
 import { buildAssignment } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
+import { chooseOption, pressButton } from "../../support/screen-actions";
 import { buildStoredDocument } from "../../support/stored-documents";
-import { chooseOption, findRow, pressButton } from "../inbox/inbox-actions";
+import { findRow } from "../inbox/inbox-actions";
 
 it("opens an assignment, its card and its file after a restart offline", async () => {
   const { document, files } = buildStoredDocument("terms.txt", "Rent is due monthly", {

@@ -66,7 +66,7 @@ it("shows a failed write and queues nothing", async () => {
   expect(screen.queryByText("Signature pending")).toBeNull();
 });
 
-it("names a refusal on the card, and a new signature replaces the refused one", async () => {
+it("replaces a refused signature with a new one", async () => {
   const app = await renderSigningApp();
   await app.syncNow();
   app.gateway.refuseNextItem(422, "certificate_revoked");

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillTask, pressButton, pressRadio, submitEditor, typeText } from "./editor-actions";
+import { chooseOption, pressButton, typeText } from "../../support/screen-actions";
+import { fillTask, submitEditor } from "./editor-actions";
 import { renderEditor } from "./task-fixture";
 
 it("restores an incomplete draft after a restart", async () => {
@@ -40,7 +41,7 @@ it("removes the draft of a started task", async () => {
   await submitEditor();
 
   await app.restart("/tasks");
-  await pressRadio(/^Drafts/);
+  await chooseOption(/^Drafts/);
 
   expect(await screen.findByText("No drafts")).toBeOnTheScreen();
 });

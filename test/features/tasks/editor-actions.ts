@@ -1,16 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
-export async function pressRadio(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("radio", { name }));
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { pressButton, typeText } from "../../support/screen-actions";
 
 export async function toggleCheckbox(name: string) {
   const options = { name: new RegExp(`^${name}`) };

@@ -1,25 +1,18 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildDocument, buildRecord } from "../../../dev/fake-gateway/row-builders";
-import {
-  choosePerformers,
-  fillTask,
-  pressButton,
-  pressRadio,
-  submitEditor,
-  toggleCheckbox,
-  typeText,
-} from "./editor-actions";
+import { chooseOption, pressButton, typeText } from "../../support/screen-actions";
+import { choosePerformers, fillTask, submitEditor, toggleCheckbox } from "./editor-actions";
 import { renderEditor, waitForItems } from "./task-fixture";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 it("starts a sequential approval in the order that the user arranged", async () => {
   const app = await renderEditor();
-  await pressRadio("Approval");
+  await chooseOption("Approval");
   await typeText("Subject", "  Approve the lease ");
   await choosePerformers("Mark Ellis", "Nina Ford");
-  await pressRadio("In turn");
+  await chooseOption("In turn");
   await pressButton("Move Nina Ford earlier");
 
   await submitEditor();
@@ -41,7 +34,7 @@ it("attaches a document and a record in one visit to the picker", async () => {
   await fillTask("Check", "Mark Ellis");
   await pressButton("Attach a document or record");
   await toggleCheckbox("Travel memo");
-  await pressRadio("Counterparties");
+  await chooseOption("Counterparties");
   await toggleCheckbox("Northwind Ltd");
   await pressButton(/^Done/);
 
@@ -59,7 +52,7 @@ it("sends the deadline chosen in the date picker", async () => {
   const deadline = new Date(Date.now() + 3 * DAY_MS);
   app.adapters.datePicker.pickDate.mockResolvedValue(deadline);
   await fillTask("Check", "Mark Ellis");
-  await pressRadio("Choose date and time");
+  await chooseOption("Choose date and time");
   await screen.findByRole("button", { name: "No deadline" });
 
   await submitEditor();
@@ -83,7 +76,7 @@ it("starts one task on a double tap", async () => {
 it("refuses a deadline that passed while the editor was open", async () => {
   const app = await renderEditor();
   await fillTask("Check", "Mark Ellis");
-  await pressRadio("Today");
+  await chooseOption("Today");
   await app.advanceTime(DAY_MS);
 
   await pressButton("Start");
@@ -103,12 +96,12 @@ it("keeps a subject that is past its limit", async () => {
 
 it("starts a task once the error in another field's rule is gone", async () => {
   const app = await renderEditor();
-  await pressRadio("Signing");
+  await chooseOption("Signing");
   await fillTask("Sign", "Mark Ellis");
   await pressButton("Start");
   await screen.findByText("Attach a document to sign");
 
-  await pressRadio("Review");
+  await chooseOption("Review");
   await submitEditor();
 
   expect(await waitForItems(app)).toMatchObject([{ payload: { kind: "review" } }]);

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildRecord, buildTask } from "../../../dev/fake-gateway/row-builders";
-import { fillTask, pressButton, submitEditor } from "./editor-actions";
+import { pressButton } from "../../support/screen-actions";
+import { fillTask, submitEditor } from "./editor-actions";
 import { buildStep, renderTasks, waitForItems } from "./task-fixture";
 
 const ANCESTOR = {

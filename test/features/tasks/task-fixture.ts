@@ -4,7 +4,7 @@ import type { SyncChanges, TaskStep } from "@/api/generated";
 
 import { buildEmployee, FAKE_COLLEAGUE, FAKE_USER } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { pressButton } from "./editor-actions";
+import { pressButton } from "../../support/screen-actions";
 
 const NINA = buildEmployee({ id: "nina", name: "Nina Ford" });
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildTask } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
-import { pressButton, pressRadio, typeText } from "./editor-actions";
+import { chooseOption, pressButton, typeText } from "../../support/screen-actions";
 import { buildStep, renderTasks } from "./task-fixture";
 
 const TASKS = [
@@ -40,7 +40,7 @@ it.each([
 ])("filters by %s", async (filter, expectedSubjects) => {
   await renderTasks({ tasks: TASKS });
 
-  await pressRadio(filter);
+  await chooseOption(filter);
 
   await waitFor(() => expect(listSubjects()).toEqual(expectedSubjects));
 });

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { choosePerformers, fillTask, pressButton, submitEditor } from "./editor-actions";
+import { pressButton } from "../../support/screen-actions";
+import { choosePerformers, fillTask, submitEditor } from "./editor-actions";
 import { renderEditor, waitForItems } from "./task-fixture";
 
 async function queueTaskWithSubtask() {

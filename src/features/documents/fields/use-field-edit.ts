@@ -30,7 +30,7 @@ export function useFieldEdit(document: LocalDocument): FieldEdit {
   const showSnackbar = useShowSnackbar();
   const showError = useShowError();
   const typeFields = useTypeFields(document.typeId);
-  const [opening] = useState(() => {
+  const [initialState] = useState(() => {
     const savedInputs = selectFieldDraft(store.getState(), document.id);
     const refusedItem = selectCorrectableItem(store.getState(), document.id);
     const editedInputs = [
@@ -53,14 +53,14 @@ export function useFieldEdit(document: LocalDocument): FieldEdit {
   );
 
   return {
-    ...opening,
+    ...initialState,
     draft,
     saveDraft(entries) {
       const inputs = listEditedInputs(entries, language);
       void draft.storeDraft(inputs.length > 0 ? inputs : null);
     },
     async saveEdit(entries) {
-      const { refusedItem } = opening;
+      const { refusedItem } = initialState;
       if (await saveEntries(outbox, { document, entries, language, refusedItem }))
         showSnackbar({ message: t("documents.fields.saved") });
       draft.closeDraft().catch(showError);

@@ -56,7 +56,7 @@ export function useNewDocument(): NewDocument {
     return buildEntries({ card: EMPTY_CARD, typeFields, editedInputs, nameLabel, language });
   }
 
-  const [{ id, ...opening }] = useState(() => {
+  const [{ id, ...initialState }] = useState(() => {
     const savedDraft = selectDocumentDraft(client.store.getState());
     const types = selectDocumentTypes(client.store.getState());
     const typeId = savedDraft && types.has(savedDraft.typeId) ? savedDraft.typeId : "";
@@ -80,7 +80,7 @@ export function useNewDocument(): NewDocument {
   }
 
   return {
-    ...opening,
+    ...initialState,
     draft,
     changeEntriesType(entries, typeId) {
       const typedTexts = typedTextsRef.current;

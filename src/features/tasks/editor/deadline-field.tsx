@@ -28,8 +28,8 @@ export function DeadlineField(): ReactElement {
   const isCustom = deadline !== null && selectedChoice === undefined;
 
   function pickDeadline(): void {
-    const isAhead = deadline !== null && new Date(deadline) > now;
-    const value = isAhead ? new Date(deadline) : getQuickDeadline("tomorrow", now);
+    const isFuture = deadline !== null && new Date(deadline) > now;
+    const value = isFuture ? new Date(deadline) : getQuickDeadline("tomorrow", now);
     openDatePicker({ mode: "dateTime", value, minimumDate: now });
   }
 

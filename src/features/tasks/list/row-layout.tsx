@@ -18,7 +18,7 @@ type RowLayoutProps = {
   /** The first is named and the others are counted. */
   employeeIds: readonly string[];
   date: string | null;
-  isLate?: boolean;
+  isOverdue?: boolean;
   isHighlighted?: boolean;
   marks: ReactNode;
   /** What `marks` show, for the row's accessible name. */
@@ -27,7 +27,8 @@ type RowLayoutProps = {
 };
 
 export function RowLayout(props: RowLayoutProps): ReactElement {
-  const { subject, employeeIds, date, isLate, isHighlighted, marks, markLabels, onPress } = props;
+  const { subject, employeeIds, date, isOverdue, isHighlighted, marks, markLabels, onPress } =
+    props;
   const styles = useStyles();
   const { t } = useTranslation();
   const getName = useEmployeeNames();
@@ -53,7 +54,7 @@ export function RowLayout(props: RowLayoutProps): ReactElement {
             <Text variant="small" color="textSecondary" numberOfLines={1} style={styles.fill}>
               {people}
             </Text>
-            <Text variant="caption" weight="medium" color={isLate ? "danger" : "textSecondary"}>
+            <Text variant="caption" weight="medium" color={isOverdue ? "danger" : "textSecondary"}>
               {date}
             </Text>
           </View>

@@ -36,7 +36,7 @@ export function TaskRow({ task, now, ...rowProps }: TaskRowProps): ReactElement 
       subject={task.subject}
       employeeIds={listShownEmployeeIds(task)}
       date={isActiveTask(task) ? deadline : formatShortDate(task.updatedAt, now)}
-      isLate={isOverdueTask(task, now)}
+      isOverdue={isOverdueTask(task, now)}
       markLabels={[
         t(`tasks.kinds.${task.kind}`),
         t(`taskRoute.states.${getTaskStatus(task)}`),

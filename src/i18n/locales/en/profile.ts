@@ -9,6 +9,7 @@ export const profile = {
   waiting_other: "{{count}} changes waiting",
   nextAttempt: "Next attempt in {{duration}}",
   waitingForConnection: "Waiting for a connection",
+  waitingForFailure: "Held by a change that was not sent",
   waitingForSignIn: "Waiting for you to sign in",
   waitingToSend: "Waiting to be sent",
   language: "Language",

@@ -14,6 +14,7 @@ export const profile: Translation<typeof english> = {
   waiting_other: "{{count}} изменения в очереди",
   nextAttempt: "Следующая попытка через {{duration}}",
   waitingForConnection: "Ждёт подключения",
+  waitingForFailure: "Сначала нужно исправить или удалить неотправленное изменение",
   waitingForSignIn: "Ждёт вашего входа",
   waitingToSend: "Ждёт отправки",
   language: "Язык",
