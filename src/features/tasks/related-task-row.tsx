@@ -7,15 +7,16 @@ import { useEmployeeNames } from "@/features/people/use-employee-names";
 import { useTranslation } from "@/i18n";
 import { useAppSelector } from "@/state/app-state-provider";
 import { selectFailedItem } from "@/sync/outbox/outbox-selectors";
+import type { LocalTask } from "@/sync/views/local-rows";
 import { selectTasks } from "@/sync/views/row-selectors";
 import { Icon, type IconSource } from "@/ui/icon";
 import { ListRow } from "@/ui/list-row";
 
 import { getTaskStatus } from "./task-status";
 
-type RelatedTaskRowProps = { summary: TaskSummary; icon: IconSource };
+type RelatedTaskRowProps = { summary: TaskSummary | LocalTask; icon: IconSource };
 
-/** An ancestor or a subtask. Only one that the user takes part in is cached, and so can be opened. */
+/** Only a task that the user takes part in is cached, and so can be opened. */
 export function RelatedTaskRow({ summary, icon }: RelatedTaskRowProps): ReactElement {
   const { id, subject, authorId } = summary;
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { useOpenMark } from "@/features/files/use-open-mark";
 import { SignatureSection } from "@/features/signing/signature-section";
 import { canSignDocument } from "@/features/signing/signing-job";
 import { useSignSheet } from "@/features/signing/use-sign-sheet";
+import { DocumentTasks } from "@/features/tasks/document-tasks";
 import { PreviewPane, useHasPreviewRoom } from "@/features/viewer/preview-pane";
 import { useTranslation } from "@/i18n";
 import type { LocalDocument } from "@/sync/views/local-rows";
@@ -67,6 +68,7 @@ function DocumentCard({ document }: { document: LocalDocument }): ReactElement {
           <CardFields document={document} />
           <VersionSection document={document} onOpen={viewVersion} />
           <SignatureSection document={document} />
+          <DocumentTasks documentId={document.id} />
         </ScreenBody>
         {hasPreviewRoom && <PreviewPane documentId={document.id} />}
       </View>

@@ -7,7 +7,9 @@ import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 
 import { AttachmentsField } from "./attachments-field";
 import { selectSendValues, type SendParams } from "./initial-values";
+import { KindField } from "./kind-field";
 import { PerformersField } from "./performers-field";
+import { RoutingField } from "./routing-field";
 import { TaskForm } from "./task-form";
 import { BodyField, SubjectField } from "./text-fields";
 
@@ -33,8 +35,14 @@ function SendForm(): ReactElement {
       initialValues={initialValues}
       intents={["send"]}
       fields={[
+        { name: "kind", control: <KindField /> },
         { name: "attachmentRefs", control: <AttachmentsField /> },
         { name: "performerIds", control: <PerformersField label={t("tasks.editor.recipients")} /> },
+        {
+          name: "routing",
+          control: <RoutingField />,
+          isShown: ({ performerIds }) => performerIds.length > 1,
+        },
         { name: "subject", control: <SubjectField /> },
         { name: "body", control: <BodyField label={t("tasks.editor.message")} /> },
       ]}

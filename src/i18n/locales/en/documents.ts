@@ -13,6 +13,7 @@ export const documents = {
     addFavourite: "Add to favourites",
     removeFavourite: "Remove from favourites",
     editFields: "Edit fields",
+    tasks: "Latest tasks",
     versions: "Versions",
     version: "Version {{number}}",
     showAllVersions: "Show all versions",

@@ -16,6 +16,7 @@ export const documents: Translation<typeof english> = {
     addFavourite: "Добавить в избранное",
     removeFavourite: "Убрать из избранного",
     editFields: "Изменить реквизиты",
+    tasks: "Последние задачи",
     versions: "Версии",
     version: "Версия {{number}}",
     showAllVersions: "Показать все версии",
