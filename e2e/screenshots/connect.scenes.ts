@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { TFunction } from "@/i18n";
 
 import { defineScene } from "./support/define-scene";
+import { buildProblemResponse } from "./support/problem-response";
 
 async function submitForm(
   page: Page,
@@ -14,11 +15,6 @@ async function submitForm(
   await page.getByLabel(t("connect.login"), { exact: true }).fill(user.login);
   await page.getByLabel(t("connect.password"), { exact: true }).fill(user.password);
   await page.getByRole("button", { name: t("connect.signIn") }).click();
-}
-
-function buildProblem(status: number, code: string) {
-  const json = { type: "about:blank", title: code, status, code, detail: code, details: {} };
-  return { status, json, headers: { "Access-Control-Allow-Origin": "*" } };
 }
 
 defineScene(
@@ -43,7 +39,7 @@ defineScene(
 
 defineScene("new-password", { isSignedOut: true }, async ({ page, t, gateway, account }) => {
   await page.route("**/auth/login", (route) =>
-    route.fulfill(buildProblem(403, "password_change_required")),
+    route.fulfill(buildProblemResponse(403, "password_change_required")),
   );
   await submitForm(page, t, gateway.url, account);
   await page.getByText(t("connect.newPassword.title")).waitFor();

@@ -20,6 +20,7 @@ export default defineConfig({
       grep: /@main/,
       use: { locale: "ru-RU", viewport: { width: 320, height: 568 } },
     },
+    { name: "large-text", grep: /@main/, use: { locale: "ru-RU" } },
     {
       name: "tablet",
       grep: /@main/,
