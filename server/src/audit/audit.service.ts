@@ -2,6 +2,7 @@ import { Injectable } from "@nestjs/common";
 import { sql } from "drizzle-orm";
 
 import type { Executor } from "../database/database.js";
+import { defineSqlStatement } from "../database/prepared-statements.js";
 import type { Actor } from "./actor.js";
 
 export interface AuditEvent extends Actor {
@@ -12,6 +13,16 @@ export interface AuditEvent extends Actor {
   details?: Record<string, unknown>;
 }
 
+const insertEvents = defineSqlStatement(
+  "insert_audit_events",
+  sql`
+    insert into audit_events (actor_type, actor_id, action, target_type, target_id, details)
+    select "actorType", "actorId", action, "targetType", "targetId", coalesce(details, '{}')
+    from json_to_recordset(${sql.placeholder("events")}) as event(
+      "actorType" text, "actorId" text, action text, "targetType" text, "targetId" text, details jsonb
+    )`,
+);
+
 /** Pass the transaction of the action, so that both commit or neither does. */
 @Injectable()
 export class AuditService {
@@ -21,11 +32,6 @@ export class AuditService {
 
   async recordEvents(executor: Executor, events: readonly AuditEvent[]): Promise<void> {
     if (events.length === 0) return;
-    await executor.execute(sql`
-      insert into audit_events (actor_type, actor_id, action, target_type, target_id, details)
-      select "actorType", "actorId", action, "targetType", "targetId", coalesce(details, '{}')
-      from json_to_recordset(${JSON.stringify(events)}) as event(
-        "actorType" text, "actorId" text, action text, "targetType" text, "targetId" text, details jsonb
-      )`);
+    await insertEvents(executor, { events: JSON.stringify(events) });
   }
 }

@@ -1,9 +1,9 @@
 import { drizzle } from "drizzle-orm/node-postgres";
-import type { Pool } from "pg";
+import type { Pool, PoolClient } from "pg";
 
 import type { Database } from "./database.js";
 
-const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
+export const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 
 /**
  * Drizzle's own pool handling never releases a client whose BEGIN failed, so each PostgreSQL
@@ -11,10 +11,14 @@ const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
  */
 export function createPooledDatabase(pool: Pool): Database {
   const database: Database = drizzle(pool, DRIZZLE_OPTIONS);
+  // Each connection keeps its Drizzle instance, and with it its prepared statements.
+  const instancesByClient = new WeakMap<PoolClient, Database>();
   database.transaction = async (runTransaction, options) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runTransaction, options);
+      const instance = instancesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      instancesByClient.set(client, instance);
+      return await instance.transaction(runTransaction, options);
     } finally {
       client.release();
     }

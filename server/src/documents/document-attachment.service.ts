@@ -5,7 +5,6 @@ import { isAnyOf } from "../database/array-parameters.js";
 import type { WriteContext } from "../feed/write-context.js";
 import { ProblemError } from "../problems/problem-error.js";
 import { signatures } from "../signatures/signatures.tables.js";
-import { taskAttachments, taskParticipants } from "../tasks/tasks.tables.js";
 import { refreshEditors } from "./access/edit-access.js";
 import { isReadableBy } from "./access/read-access.js";
 import { loadVersionsByDocumentId } from "./document-loader.js";
@@ -13,6 +12,7 @@ import type { ReviewedDocument } from "./document-requests.schemas.js";
 import { matchesReview } from "./document-review.js";
 import { type DocumentReader, DocumentsService } from "./documents.service.js";
 import { documents } from "./documents.tables.js";
+import { selectTaskDocumentReaders } from "./task-document-readers.js";
 
 /**
  * What tasks need from documents. Each method locks the documents until the transaction ends, so
@@ -46,14 +46,7 @@ export class DocumentAttachmentService {
 
   /** Call after any write to these tasks, their participants or their assignments. */
   async syncTaskDocuments(context: WriteContext, taskIds: string[]): Promise<void> {
-    const readers = await context.transaction
-      .selectDistinct({
-        documentId: taskAttachments.refId,
-        employeeId: taskParticipants.employeeId,
-      })
-      .from(taskAttachments)
-      .innerJoin(taskParticipants, eq(taskParticipants.taskId, taskAttachments.taskId))
-      .where(and(isAnyOf(taskAttachments.taskId, taskIds), eq(taskAttachments.kind, "document")));
+    const readers = await selectTaskDocumentReaders(context.transaction, { taskIds });
     if (readers.length === 0) return;
     const documentIds = [...new Set(readers.map(({ documentId }) => documentId))];
     const rows = await this.documentsService.lockDocuments(context, documentIds);

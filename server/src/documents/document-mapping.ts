@@ -5,11 +5,18 @@ import type { DocumentVersion } from "./documents.schemas.js";
 import type { DocumentVersionRow } from "./documents.tables.js";
 
 export function mapVersionRow(row: DocumentVersionRow): DocumentVersion {
-  const { viewHashSha256, viewSizeBytes, createdAt, ...version } = row;
+  const { viewHashSha256, viewSizeBytes } = row;
   return {
-    ...version,
+    id: row.id,
+    documentId: row.documentId,
+    number: row.number,
+    fileName: row.fileName,
+    mime: row.mime,
+    sizeBytes: row.sizeBytes,
+    hashSha256: row.hashSha256,
+    authorId: row.authorId,
     storageKey: row.hashSha256,
-    createdAt: createdAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
     formalizedView:
       viewHashSha256 === null || viewSizeBytes === null
         ? null

@@ -1,13 +1,12 @@
 import { Injectable, type OnModuleInit } from "@nestjs/common";
-import { and, eq } from "drizzle-orm";
 
 import { Database } from "../database/database.js";
+import { readSnapshot } from "../database/snapshot.js";
 import { ProblemError } from "../problems/problem-error.js";
 import { RowLoaderRegistry } from "../sync/row-loader-registry.js";
 import { isReadableBy } from "./access/read-access.js";
-import { loadDocumentsWhere, loadReadableDocuments } from "./document-loader.js";
+import { loadDocuments, loadReadableDocuments } from "./document-loader.js";
 import type { Document } from "./documents.schemas.js";
-import { documents } from "./documents.tables.js";
 
 @Injectable()
 export class DocumentQueriesService implements OnModuleInit {
@@ -22,13 +21,9 @@ export class DocumentQueriesService implements OnModuleInit {
 
   /** A null `readerId` stands for the back end, which reads every document, deleted ones too. */
   async getDocument(readerId: string | null, documentId: string): Promise<Document> {
-    const condition = and(
-      eq(documents.id, documentId),
-      readerId === null ? undefined : isReadableBy(readerId),
-    );
-    const [document] = await this.database.transaction(
-      (transaction) => loadDocumentsWhere(transaction, readerId, condition),
-      { isolationLevel: "repeatable read", accessMode: "read only" },
+    const condition = readerId === null ? undefined : isReadableBy(readerId);
+    const [document] = await readSnapshot(this.database, (transaction) =>
+      loadDocuments(transaction, readerId, [documentId], condition),
     );
     if (document) return document;
     throw new ProblemError("not_found", `Document ${documentId} was not found`, { documentId });

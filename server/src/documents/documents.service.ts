@@ -2,15 +2,33 @@ import { Injectable } from "@nestjs/common";
 import { and, eq, sql } from "drizzle-orm";
 
 import { isAnyOf } from "../database/array-parameters.js";
+import { defineSqlStatement, defineStatement } from "../database/prepared-statements.js";
 import { documentTypes } from "../document-types/document-types.tables.js";
 import type { WriteContext } from "../feed/write-context.js";
 import { ProblemError } from "../problems/problem-error.js";
-import { normalizeSearchNumber } from "../search/search-text.js";
 import { isReadableBy } from "./access/read-access.js";
 import { type DocumentRow, documents, documentSubscriptions } from "./documents.tables.js";
-import { allocateRegistrationNumbers } from "./registration-numbers.js";
+import { assignRegistrationNumbers } from "./registration-numbers.js";
 
 export type DocumentReader = { documentId: string; employeeId: string };
+
+const lockDocumentRows = defineStatement((executor) =>
+  executor
+    .select()
+    .from(documents)
+    .where(isAnyOf(documents.id, sql.placeholder("documentIds")))
+    .orderBy(documents.id)
+    .for("no key update")
+    .prepare("lock_documents"),
+);
+
+const insertSubscriptions = defineSqlStatement(
+  "insert_subscriptions",
+  sql`
+    insert into ${documentSubscriptions} (document_id, employee_id)
+    select * from unnest(${sql.placeholder("documentIds")}::text[], ${sql.placeholder("employeeIds")}::text[])
+    on conflict do nothing`,
+);
 
 /**
  * Steps that every write to a document shares. A writer locks the document's row first, which
@@ -20,12 +38,7 @@ export type DocumentReader = { documentId: string; employeeId: string };
 export class DocumentsService {
   /** Locks in id order, so that two writers cannot deadlock on the same documents. */
   lockDocuments(context: WriteContext, documentIds: string[]): Promise<DocumentRow[]> {
-    return context.transaction
-      .select()
-      .from(documents)
-      .where(isAnyOf(documents.id, documentIds))
-      .orderBy(documents.id)
-      .for("no key update");
+    return lockDocumentRows(context.transaction, { documentIds });
   }
 
   async lockReadableDocument(
@@ -63,19 +76,7 @@ export class DocumentsService {
       });
     if (drafts.length === 0) return;
 
-    const unnumbered = drafts.filter(({ regNumber }) => regNumber === null);
-    for (const prefix of new Set(unnumbered.map((draft) => draft.numberPrefix).toSorted())) {
-      const ids = unnumbered.filter((draft) => draft.numberPrefix === prefix).map(({ id }) => id);
-      const regNumbers = await allocateRegistrationNumbers(transaction, prefix, ids.length);
-      await transaction.execute(sql`
-        update ${documents} set reg_number = input.reg_number, search_number = input.search_number
-        from unnest(
-          ${sql.param(ids)}::text[],
-          ${sql.param(regNumbers)}::text[],
-          ${sql.param(regNumbers.map(normalizeSearchNumber))}::text[]
-        ) as input (id, reg_number, search_number)
-        where ${documents.id} = input.id`);
-    }
+    await assignRegistrationNumbers(transaction, drafts);
     await this.publishDocuments(
       context,
       drafts.map(({ id }) => id),
@@ -84,13 +85,10 @@ export class DocumentsService {
 
   /** Subscribes each reader if necessary, and sends the locked document to their feed. */
   async subscribeEmployees(context: WriteContext, readers: DocumentReader[]): Promise<void> {
-    await context.transaction.execute(sql`
-      insert into ${documentSubscriptions} (document_id, employee_id)
-      select * from unnest(
-        ${sql.param(readers.map(({ documentId }) => documentId))}::text[],
-        ${sql.param(readers.map(({ employeeId }) => employeeId))}::text[]
-      )
-      on conflict do nothing`);
+    await insertSubscriptions(context.transaction, {
+      documentIds: readers.map(({ documentId }) => documentId),
+      employeeIds: readers.map(({ employeeId }) => employeeId),
+    });
     recordReaderChanges(context, readers);
   }
 

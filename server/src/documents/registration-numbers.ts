@@ -8,7 +8,7 @@ import { documents, registrationCounters } from "./documents.tables.js";
 const MIN_CANDIDATE_COUNT = 20;
 
 /** Returns the next `count` numbers, such as "Д-2027/014", skipping those that the back end used. */
-export async function allocateRegistrationNumbers(
+async function allocateRegistrationNumbers(
   transaction: Transaction,
   numberPrefix: string,
   count: number,
@@ -47,4 +47,24 @@ export async function allocateRegistrationNumbers(
     .set({ lastNumber })
     .where(eq(registrationCounters.series, series));
   return regNumbers;
+}
+
+/** Numbers those of the locked `drafts` that have no number. Counters are locked in prefix order. */
+export async function assignRegistrationNumbers(
+  transaction: Transaction,
+  drafts: { id: string; regNumber: string | null; numberPrefix: string }[],
+): Promise<void> {
+  const unnumbered = drafts.filter(({ regNumber }) => regNumber === null);
+  for (const prefix of new Set(unnumbered.map((draft) => draft.numberPrefix).toSorted())) {
+    const ids = unnumbered.filter((draft) => draft.numberPrefix === prefix).map(({ id }) => id);
+    const regNumbers = await allocateRegistrationNumbers(transaction, prefix, ids.length);
+    await transaction.execute(sql`
+      update ${documents} set reg_number = input.reg_number, search_number = input.search_number
+      from unnest(
+        ${sql.param(ids)}::text[],
+        ${sql.param(regNumbers)}::text[],
+        ${sql.param(regNumbers.map(normalizeSearchNumber))}::text[]
+      ) as input (id, reg_number, search_number)
+      where ${documents.id} = input.id`);
+  }
 }

@@ -2,6 +2,8 @@ import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from "@ne
 import { Interval } from "@nestjs/schedule";
 
 import { Configuration } from "../config/configuration.js";
+import { Database } from "../database/database.js";
+import { selectLastChanges } from "../feed/feed-heads.js";
 import type { FeedSignal } from "../feed/feed-signals.js";
 import { SHARED_FEED_ID } from "../feed/feed.tables.js";
 import { SignalListener } from "./signal-listener.js";
@@ -18,6 +20,7 @@ export class SignalDispatcher implements OnModuleInit, OnModuleDestroy {
 
   constructor(
     { settings }: Configuration,
+    private readonly database: Database,
     private readonly sockets: SocketRegistry,
   ) {
     this.listener = new SignalListener(settings.DATABASE_URL, {
@@ -40,6 +43,17 @@ export class SignalDispatcher implements OnModuleInit, OnModuleDestroy {
     this.listener.checkConnection();
     this.sockets.pingSockets();
     this.checkSessions(SHARED_FEED_ID);
+    this.sendMissedPushes().catch((error: unknown) => {
+      this.logger.warn({ err: error }, "feed check failed; the next heartbeat repeats it");
+    });
+  }
+
+  /** An instance that stops between a commit and its NOTIFY sends no signal. */
+  private async sendMissedPushes(): Promise<void> {
+    const lastChanges = await selectLastChanges(this.database, this.sockets.listFeedIds());
+    for (const { feedId, changedAt } of lastChanges) {
+      this.sockets.sendMessage(feedId, { type: "change" }, changedAt.getTime());
+    }
   }
 
   private dispatchSignal({ feedId, message }: FeedSignal): void {

@@ -11,6 +11,7 @@ interface Subscriber {
   socket: WebSocket;
   tokenHash: string;
   isAwaitingPong: boolean;
+  lastPushAtMs: number;
 }
 
 /** This instance's authenticated sockets, by the feeds that they follow. */
@@ -21,7 +22,7 @@ export class SocketRegistry {
   constructor(private readonly sessionsService: SessionsService) {}
 
   addSocket(socket: WebSocket, employeeId: string, tokenHash: string): void {
-    const subscriber = { socket, tokenHash, isAwaitingPong: false };
+    const subscriber = { socket, tokenHash, isAwaitingPong: false, lastPushAtMs: Date.now() };
     socket.on("pong", () => {
       subscriber.isAwaitingPong = false;
     });
@@ -39,9 +40,18 @@ export class SocketRegistry {
     return this.subscribersByFeedId.get(SHARED_FEED_ID)?.size ?? 0;
   }
 
-  sendMessage(feedId: string, message: PushMessage): void {
+  listFeedIds(): string[] {
+    return [...this.subscribersByFeedId.keys()];
+  }
+
+  /** Skips the sockets whose last push is later than `changedAtMs`, if that is given. */
+  sendMessage(feedId: string, message: PushMessage, changedAtMs = Infinity): void {
     const text = JSON.stringify(message);
-    for (const { socket } of this.listSubscribers(feedId)) socket.send(text);
+    for (const subscriber of this.listSubscribers(feedId)) {
+      if (subscriber.lastPushAtMs > changedAtMs) continue;
+      subscriber.socket.send(text);
+      subscriber.lastPushAtMs = Date.now();
+    }
   }
 
   /** Drops each socket that did not answer the previous ping. */

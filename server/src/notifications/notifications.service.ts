@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import { Injectable, type OnModuleInit } from "@nestjs/common";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { selectJsonRows } from "../database/json-rows.js";
+import { defineStatement } from "../database/prepared-statements.js";
 import type { WriteContext } from "../feed/write-context.js";
 import { OutboxService } from "../outbox/outbox.service.js";
 import { ProblemError } from "../problems/problem-error.js";
@@ -13,6 +14,16 @@ import { notifications, type NotificationRow } from "./notifications.tables.js";
 
 export type NewNotification = Omit<NotificationRow, "id" | "isRead" | "receivedAt"> &
   Partial<Pick<NotificationRow, "id" | "receivedAt">>;
+
+const insertNotifications = defineStatement((executor) => {
+  const { employeeId, id, event, refId, title } = notifications;
+  return executor
+    .insert(notifications)
+    .select(selectJsonRows(notifications, sql.placeholder("rows")))
+    .onConflictDoNothing()
+    .returning({ employeeId, id, event, refId, title })
+    .prepare("insert_notifications");
+});
 
 @Injectable()
 export class NotificationsService implements OnModuleInit {
@@ -33,12 +44,9 @@ export class NotificationsService implements OnModuleInit {
     if (inputs.length === 0) return;
     const receivedAt = new Date();
     const rows = inputs.map((input) => ({ id: randomUUID(), receivedAt, isRead: false, ...input }));
-    const { employeeId, id, event, refId, title } = notifications;
-    const insertedRows = await context.transaction
-      .insert(notifications)
-      .select(selectJsonRows(notifications, rows))
-      .onConflictDoNothing()
-      .returning({ employeeId, id, event, refId, title });
+    const insertedRows = await insertNotifications(context.transaction, {
+      rows: JSON.stringify(rows),
+    });
     for (const row of insertedRows) {
       context.recordChange({ entity: "notifications", id: row.id, employeeIds: [row.employeeId] });
     }

@@ -1,8 +1,9 @@
 import { Injectable } from "@nestjs/common";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { Caller } from "../auth/caller.js";
 import { Database, type Executor } from "../database/database.js";
+import { defineStatement } from "../database/prepared-statements.js";
 import { ChangeFeed } from "../feed/change-feed.js";
 import type { WriteContext } from "../feed/write-context.js";
 import { ProblemError } from "../problems/problem-error.js";
@@ -28,9 +29,22 @@ function toReceipt({ itemId, serverId, receivedAt }: ReceiptRow): Receipt | null
   return serverId === null ? null : { itemId, serverId, receivedAt: receivedAt.toISOString() };
 }
 
+const insertReceipt = defineStatement((executor) =>
+  executor
+    .insert(outboxReceipts)
+    .values({
+      employeeId: sql.placeholder("employeeId"),
+      itemId: sql.placeholder("itemId"),
+      serverId: sql.placeholder("serverId"),
+      receivedAt: sql.placeholder("receivedAt"),
+    })
+    .onConflictDoNothing()
+    .prepare("insert_receipt"),
+);
+
 /** Stores `row`, or returns the earlier row of its item, waiting for one that is in flight. */
 async function claimItem(executor: Executor, row: ReceiptRow): Promise<ReceiptRow | undefined> {
-  const { rowCount } = await executor.insert(outboxReceipts).values(row).onConflictDoNothing();
+  const { rowCount } = await insertReceipt(executor, row);
   if (rowCount === 1) return undefined;
   const [earlierRow] = await executor
     .select()
@@ -72,7 +86,7 @@ export class OutboxService {
       const receipt = toReceipt(earlierRow ?? row);
       if (!receipt) throw new ProblemError("item_cancelled", `item ${itemId} was cancelled`);
       return receipt;
-    });
+    }, "force_generic_plan");
   }
 
   async cancelItem({ employeeId }: Caller, itemId: string): Promise<CancelOutcome> {

@@ -6,7 +6,7 @@ import type { SearchTerm } from "./search-text.js";
 import { listShortSubstrings, SHORT_SUBSTRINGS } from "./short-substrings.js";
 
 /** How many of the newest organisation-wide documents are scanned before the index is used. */
-const RECENT_DOCUMENT_COUNT = 5000;
+const RECENT_DOCUMENT_COUNT = 2000;
 
 function matchesTerms(terms: SearchTerm[]): SQL {
   const conditions = terms.map(
@@ -48,9 +48,14 @@ export function selectMatchingIds(employeeId: string, terms: SearchTerm[], limit
       where (select count(*) from recent_matches) < ${limit}
         and is_organisation_wide and ${createIndexCondition(terms)} and ${isMatch}
     ), subscribed_matches as materialized (
-      select ${columns} from ${documentSubscriptions}
-      join ${documents} on ${documents.id} = ${documentSubscriptions.documentId}
-      where ${documentSubscriptions.employeeId} = ${employeeId} and ${isMatch} and ${isReadable}
+      -- The read rule comes after the sort, so that it is tested only until the page is full.
+      select ${columns} from (
+        select ${columns}, deleted, is_organisation_wide, author_id from ${documentSubscriptions}
+        join ${documents} on ${documents.id} = ${documentSubscriptions.documentId}
+        where ${documentSubscriptions.employeeId} = ${employeeId} and ${isMatch}
+        order by updated_at desc offset 0
+      ) as documents
+      where ${isReadable} order by updated_at desc limit ${limit}
     )
     select id from (
       (select * from recent_matches)
@@ -58,7 +63,7 @@ export function selectMatchingIds(employeeId: string, terms: SearchTerm[], limit
         select id, updated_at, search_number from indexed_matches
         where not deleted order by updated_at desc limit ${limit}
       )
-      union (select * from subscribed_matches order by updated_at desc limit ${limit})
+      union (select * from subscribed_matches)
       union (
         select ${columns} from ${documents}
         where search_number = ${exactNumber} and ${isReadable} limit ${limit}

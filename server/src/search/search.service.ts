@@ -1,7 +1,7 @@
 import { Injectable } from "@nestjs/common";
-import { sql } from "drizzle-orm";
 
 import { Database } from "../database/database.js";
+import { readSnapshot } from "../database/snapshot.js";
 import { loadReadableDocuments } from "../documents/document-loader.js";
 import { selectMatchingIds } from "./search-queries.js";
 import { parseSearchQuery } from "./search-text.js";
@@ -16,25 +16,18 @@ export class SearchService {
   async searchDocuments(employeeId: string, query: string): Promise<SearchResult> {
     const terms = parseSearchQuery(query);
     if (terms.length === 0) return { documents: [], hasMore: false };
-    return this.database.transaction(
-      async (transaction) => {
-        // Starting workers or the JIT compiler takes longer than the whole query.
-        await transaction.execute(
-          sql`set local jit = off; set local max_parallel_workers_per_gather = 0`,
-        );
-        const { rows } = await transaction.execute<{ id: string }>(
-          selectMatchingIds(employeeId, terms, MAX_RESULT_COUNT + 1),
-        );
-        const ids = rows.slice(0, MAX_RESULT_COUNT).map(({ id }) => id);
-        const documents = await loadReadableDocuments(transaction, employeeId, ids);
-        return {
-          documents: documents.toSorted(
-            (first, second) => ids.indexOf(first.id) - ids.indexOf(second.id),
-          ),
-          hasMore: rows.length > MAX_RESULT_COUNT,
-        };
-      },
-      { isolationLevel: "repeatable read", accessMode: "read only" },
-    );
+    return readSnapshot(this.database, async (transaction) => {
+      const { rows } = await transaction.execute<{ id: string }>(
+        selectMatchingIds(employeeId, terms, MAX_RESULT_COUNT + 1),
+      );
+      const ids = rows.slice(0, MAX_RESULT_COUNT).map(({ id }) => id);
+      const documents = await loadReadableDocuments(transaction, employeeId, ids);
+      return {
+        documents: documents.toSorted(
+          (first, second) => ids.indexOf(first.id) - ids.indexOf(second.id),
+        ),
+        hasMore: rows.length > MAX_RESULT_COUNT,
+      };
+    });
   }
 }

@@ -15,7 +15,7 @@ import { sessions } from "./sessions.tables.js";
 
 const DAY_SECONDS = 86_400;
 /** Renewing at most this often keeps a write out of most requests. */
-const MAX_RENEWAL_INTERVAL_SECONDS = 60;
+const MAX_RENEWAL_INTERVAL_SECONDS = 3600;
 
 export function isSessionOf({ employeeId, deviceId }: Caller): SQL {
   return sql`(${eq(sessions.employeeId, employeeId)} and ${eq(sessions.deviceId, deviceId)})`;

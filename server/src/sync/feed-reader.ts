@@ -8,7 +8,7 @@ import type { FeedPosition } from "./sync-cursor.js";
 import type { SyncEntity, SyncRow } from "./sync.schemas.js";
 
 /** Bounds the rows that are loaded and then left for the next page. */
-const SLICE_ENTRY_COUNT = 500;
+const SLICE_ENTRY_COUNT = 1000;
 /** After a bulk load, stale statistics make PostgreSQL sort the whole range that a query names. */
 const REVISION_WINDOW = 2000;
 

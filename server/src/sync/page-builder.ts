@@ -3,9 +3,14 @@ import type { SyncEntity, SyncPage, SyncRow } from "./sync.schemas.js";
 const MAX_PAGE_ENTRY_COUNT = 2000;
 const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 
-/** A page's rows and deletions. It is full at an entry count or a size, whichever comes first. */
+type PageHeader = Omit<SyncPage, "changes" | "deletions">;
+
+/**
+ * A page's rows and deletions. It is full at an entry count or a size, whichever comes first.
+ * Rows are kept as the JSON that was needed to measure them, so none is serialised twice.
+ */
 export class PageBuilder {
-  readonly changes: Record<SyncEntity, SyncRow<SyncEntity>[]> = {
+  private readonly changes: Record<SyncEntity, string[]> = {
     employees: [],
     records: [],
     documentTypes: [],
@@ -15,7 +20,7 @@ export class PageBuilder {
     certificates: [],
     notifications: [],
   };
-  readonly deletions: SyncPage["deletions"] = [];
+  private readonly deletions: SyncPage["deletions"] = [];
   private entryCount = 0;
   private sizeBytes = 0;
 
@@ -24,9 +29,10 @@ export class PageBuilder {
   }
 
   addRow(entity: SyncEntity, row: SyncRow<SyncEntity>): void {
-    this.changes[entity].push(row);
+    const json = JSON.stringify(row);
+    this.changes[entity].push(json);
     this.entryCount += 1;
-    this.sizeBytes += Buffer.byteLength(JSON.stringify(row));
+    this.sizeBytes += Buffer.byteLength(json);
   }
 
   addDeletion(entity: SyncEntity, id: string): void {
@@ -37,5 +43,14 @@ export class PageBuilder {
   /** Counts an entry that sends nothing, which bounds the work of one request. */
   skipEntry(): void {
     this.entryCount += 1;
+  }
+
+  /** Returns the JSON text of a SyncPage. */
+  serializePage(header: PageHeader): string {
+    const tables = Object.entries(this.changes).map(
+      ([entity, rows]) => `"${entity}":[${rows.join(",")}]`,
+    );
+    const openObject = JSON.stringify({ ...header, deletions: this.deletions }).slice(0, -1);
+    return `${openObject},"changes":{${tables.join(",")}}}`;
   }
 }

@@ -2,6 +2,7 @@ import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Caller } from "../auth/caller.js";
 import type { Executor } from "../database/database.js";
+import { defineStatement } from "../database/prepared-statements.js";
 import { devices } from "../devices/devices.tables.js";
 import { feedCounters, SHARED_FEED_ID } from "../feed/feed.tables.js";
 import { organisation } from "../organisation/organisation.tables.js";
@@ -21,8 +22,8 @@ function selectHeadRevision(feedId: string | SQLWrapper): SQL<number> {
 }
 
 /** Everything that an idle sync needs, in one prepared statement. */
-export function prepareSyncStateQuery(executor: Executor): (caller: Caller) => Promise<SyncState> {
-  const query = executor
+const selectState = defineStatement((executor) =>
+  executor
     .select({
       epoch: organisation.feedEpoch,
       sharedRevision: selectHeadRevision(SHARED_FEED_ID),
@@ -34,9 +35,13 @@ export function prepareSyncStateQuery(executor: Executor): (caller: Caller) => P
     })
     .from(organisation)
     .innerJoin(devices, eq(devices.id, sql.placeholder("deviceId")))
-    .prepare("select_sync_state");
-  return async ({ employeeId, deviceId }) => {
-    const [state] = await query.execute({ employeeId, deviceId });
-    return state;
-  };
+    .prepare("select_sync_state"),
+);
+
+export async function selectSyncState(
+  executor: Executor,
+  { employeeId, deviceId }: Caller,
+): Promise<SyncState> {
+  const [state] = await selectState(executor, { employeeId, deviceId });
+  return state;
 }

@@ -5,6 +5,7 @@ import { and, eq, lt, sql } from "drizzle-orm";
 import type { Caller } from "../auth/caller.js";
 import { Configuration } from "../config/configuration.js";
 import { Database, type Transaction } from "../database/database.js";
+import { readSnapshot } from "../database/snapshot.js";
 import { devices } from "../devices/devices.tables.js";
 import { feedEntries, SHARED_FEED_ID } from "../feed/feed.tables.js";
 import { FeedReader } from "./feed-reader.js";
@@ -17,27 +18,27 @@ import {
   resolveCursor,
   type SyncCursor,
 } from "./sync-cursor.js";
-import { prepareSyncStateQuery, type SyncState } from "./sync-state.js";
+import { selectSyncState, type SyncState } from "./sync-state.js";
 import type { SyncPage } from "./sync.schemas.js";
 
 const LAST_SYNC_RESOLUTION_MS = 60_000;
 
-export type SyncResponse = Omit<SyncPage, "changes"> & Pick<PageBuilder, "changes">;
+/** An upper bound: a row that changed several times used several revisions. */
+function countRemainingEntries(state: SyncState, { shared, personal }: SyncCursor): number {
+  return state.sharedRevision - shared.revision + (state.personalRevision - personal.revision);
+}
 
 @Injectable()
 export class SyncService {
-  private readonly selectState: (caller: Caller) => Promise<SyncState>;
-
   constructor(
     private readonly configuration: Configuration,
     private readonly database: Database,
     private readonly rowLoaders: RowLoaderRegistry,
-  ) {
-    this.selectState = prepareSyncStateQuery(database);
-  }
+  ) {}
 
-  async getChanges(caller: Caller, since: string | undefined): Promise<SyncResponse> {
-    const state = await this.selectState(caller);
+  /** Returns the JSON text of a SyncPage. */
+  async getChanges(caller: Caller, since: string | undefined): Promise<string> {
+    const state = await selectSyncState(this.database, caller);
     if (Date.now() - (state.lastSyncAt?.getTime() ?? 0) > LAST_SYNC_RESOLUTION_MS) {
       await this.database
         .update(devices)
@@ -45,12 +46,10 @@ export class SyncService {
         .where(eq(devices.id, caller.deviceId));
     }
     const { cursor, reset } = resolveCursor(since, state, Date.now());
-    const idleResponse = this.buildResponse(state, cursor, reset, new PageBuilder());
-    if (!idleResponse.hasMore) return idleResponse;
-    return this.database.transaction((transaction) => this.readPage(transaction, caller, since), {
-      isolationLevel: "repeatable read",
-      accessMode: "read only",
-    });
+    if (countRemainingEntries(state, cursor) === 0) {
+      return this.buildResponse(state, cursor, reset, new PageBuilder());
+    }
+    return readSnapshot(this.database, (transaction) => this.readPage(transaction, caller, since));
   }
 
   /** No usable cursor is old enough to need these. The extra day allows for clock differences. */
@@ -67,9 +66,9 @@ export class SyncService {
     transaction: Transaction,
     caller: Caller,
     since: string | undefined,
-  ): Promise<SyncResponse> {
+  ): Promise<string> {
     const { employeeId } = caller;
-    const state = await prepareSyncStateQuery(transaction)(caller);
+    const state = await selectSyncState(transaction, caller);
     const { cursor, reset } = resolveCursor(since, state, Date.now());
     const page = new PageBuilder();
     const retentionStart = getRetentionStart(cursor);
@@ -83,25 +82,19 @@ export class SyncService {
     state: SyncState,
     cursor: SyncCursor,
     reset: SyncPage["reset"],
-    { changes, deletions }: PageBuilder,
-  ): SyncResponse {
-    // An upper bound: a row that changed several times used several revisions.
-    const remainingCount =
-      state.sharedRevision -
-      cursor.shared.revision +
-      (state.personalRevision - cursor.personal.revision);
-    return {
+    page: PageBuilder,
+  ): string {
+    const remainingCount = countRemainingEntries(state, cursor);
+    return page.serializePage({
       cursor: encodeCursor(cursor),
       hasMore: remainingCount > 0,
       remainingCount,
       reset,
-      changes,
-      deletions,
       deviceStatus: {
         backendVersion: state.backendVersion ?? this.configuration.settings.BACKEND_VERSION,
         hasProviderLicence: state.hasProviderLicence,
         isAppLockRequired: state.isAppLockRequired,
       },
-    };
+    });
   }
 }

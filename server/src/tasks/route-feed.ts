@@ -2,6 +2,7 @@ import { and, eq, or, sql } from "drizzle-orm";
 
 import type { AssignmentRow } from "../assignments/assignments.tables.js";
 import { isAnyOf } from "../database/array-parameters.js";
+import { defineStatement } from "../database/prepared-statements.js";
 import type { WriteContext } from "../feed/write-context.js";
 import { listParticipantIds, type TaskRoute } from "./routes/task-route.js";
 import { taskParticipants, tasks, type TaskRow } from "./tasks.tables.js";
@@ -21,6 +22,19 @@ export function publishAssignment(context: WriteContext, assignment: AssignmentR
   if (assignment.isRead) context.recordChange({ entity: "notifications", ...change });
 }
 
+const selectRelativeParticipants = defineStatement((executor) => {
+  const isDescendant = and(
+    isAnyOf(tasks.rootTaskId, sql.placeholder("rootIds")),
+    sql`${tasks.ancestorIds} && ${sql.placeholder("finishedIds")}`,
+  );
+  return executor
+    .select({ id: tasks.id, employeeId: taskParticipants.employeeId })
+    .from(tasks)
+    .innerJoin(taskParticipants, eq(taskParticipants.taskId, tasks.id))
+    .where(or(isAnyOf(tasks.id, sql.placeholder("parentIds")), isDescendant))
+    .prepare("select_relative_participants");
+});
+
 /** Resends the tasks that embed a summary of a new or finished task: its parent and descendants. */
 export async function publishRelatives(
   context: WriteContext,
@@ -29,18 +43,11 @@ export async function publishRelatives(
 ): Promise<void> {
   const parentIds = [...newTasks, ...finishedTasks].flatMap((task) => task.parentTaskId ?? []);
   if (parentIds.length === 0 && finishedTasks.length === 0) return;
-  const isDescendant = and(
-    isAnyOf(
-      tasks.rootTaskId,
-      finishedTasks.map(({ rootTaskId }) => rootTaskId),
-    ),
-    sql`${tasks.ancestorIds} && ${sql.param(finishedTasks.map(({ id }) => id))}`,
-  );
-  const rows = await context.transaction
-    .select({ id: tasks.id, employeeId: taskParticipants.employeeId })
-    .from(tasks)
-    .innerJoin(taskParticipants, eq(taskParticipants.taskId, tasks.id))
-    .where(or(isAnyOf(tasks.id, parentIds), isDescendant));
+  const rows = await selectRelativeParticipants(context.transaction, {
+    parentIds,
+    rootIds: finishedTasks.map(({ rootTaskId }) => rootTaskId),
+    finishedIds: finishedTasks.map(({ id }) => id),
+  });
   for (const { id, employeeId } of rows) {
     context.recordChange({ entity: "tasks", id, employeeIds: [employeeId] });
   }

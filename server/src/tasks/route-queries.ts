@@ -1,31 +1,55 @@
-import { and, eq, inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
 
 import { assignments, type AssignmentRow } from "../assignments/assignments.tables.js";
 import { isAnyOf } from "../database/array-parameters.js";
 import type { Executor, Transaction } from "../database/database.js";
+import { defineStatement } from "../database/prepared-statements.js";
 import { ProblemError } from "../problems/problem-error.js";
 import { listParticipantIds, type TaskRoute } from "./routes/task-route.js";
-import { tasks } from "./tasks.tables.js";
+import { tasks, type TaskRow } from "./tasks.tables.js";
 
-/** Two queries, because a join would repeat a task's text for each of its assignments. */
-export async function loadRoutes(
-  executor: Executor,
-  condition: SQL | undefined,
-): Promise<TaskRoute[]> {
-  const taskRows = await executor.select().from(tasks).where(condition);
+const selectTask = defineStatement((executor) =>
+  executor
+    .select()
+    .from(tasks)
+    .where(eq(tasks.id, sql.placeholder("taskId")))
+    .prepare("select_task"),
+);
+
+const selectAssignments = defineStatement((executor) =>
+  executor
+    .select()
+    .from(assignments)
+    .where(isAnyOf(assignments.taskId, sql.placeholder("taskIds")))
+    .orderBy(assignments.taskId, assignments.sequenceNumber)
+    .prepare("select_assignments"),
+);
+
+/** A second query, because a join would repeat a task's text for each of its assignments. */
+async function buildRoutes(executor: Executor, taskRows: TaskRow[]): Promise<TaskRoute[]> {
   if (taskRows.length === 0) return [];
   const routeById = new Map(
     taskRows.map((task) => [task.id, { task, assignments: new Array<AssignmentRow>() }]),
   );
-  const assignmentRows = await executor
-    .select()
-    .from(assignments)
-    .where(isAnyOf(assignments.taskId, [...routeById.keys()]))
-    .orderBy(assignments.taskId, assignments.sequenceNumber);
+  const assignmentRows = await selectAssignments(executor, { taskIds: [...routeById.keys()] });
   for (const assignment of assignmentRows) {
     routeById.get(assignment.taskId)?.assignments.push(assignment);
   }
   return [...routeById.values()];
+}
+
+export async function loadRoutes(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<TaskRoute[]> {
+  return buildRoutes(executor, await executor.select().from(tasks).where(condition));
+}
+
+export async function loadRoute(
+  executor: Executor,
+  taskId: string,
+): Promise<TaskRoute | undefined> {
+  return (await buildRoutes(executor, await selectTask(executor, { taskId }))).at(0);
 }
 
 /**

@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm";
 
 import { AuditService } from "../audit/audit.service.js";
 import { Database } from "../database/database.js";
+import { readSnapshot } from "../database/snapshot.js";
 import { DocumentAttachmentService } from "../documents/document-attachment.service.js";
 import type { WriteContext } from "../feed/write-context.js";
 import { OutboxService } from "../outbox/outbox.service.js";
@@ -46,9 +47,8 @@ export class TasksService implements OnModuleInit {
   }
 
   async getTask(taskId: string): Promise<Task> {
-    const matches = await this.database.transaction(
-      (transaction) => loadTasks(transaction, eq(tasks.id, taskId)),
-      { isolationLevel: "repeatable read", accessMode: "read only" },
+    const matches = await readSnapshot(this.database, (transaction) =>
+      loadTasks(transaction, eq(tasks.id, taskId)),
     );
     if (matches.length === 0) throw new ProblemError("not_found", `task ${taskId} does not exist`);
     return matches[0];

@@ -13,12 +13,15 @@ function selectAttachingTasks(employeeId: string | SQL): SQL {
       and ${taskParticipants.employeeId} = ${employeeId}`;
 }
 
-/** The one read rule, as a condition on `documents`. It governs the feed, search and files. */
+/**
+ * The one read rule, as a condition on `documents`. It governs the feed, search and files.
+ * `offset 0` keeps the planner from reading every attachment to test a few documents.
+ */
 export function isReadableBy(employeeId: string | SQL): SQL {
   return sql`(not ${documents.deleted} and (
     ${documents.isOrganisationWide}
     or ${documents.authorId} = ${employeeId}
-    or exists (${selectAttachingTasks(employeeId)})
+    or exists (${selectAttachingTasks(employeeId)} offset 0)
   ))`;
 }
 
