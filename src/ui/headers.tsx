@@ -82,7 +82,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
   },
   tabTitle: { flexGrow: 1 },
-  tabSubtitle: { marginTop: -spacing.sm, alignSelf: "flex-start", pointerEvents: "none" },
+  tabSubtitle: {
+    marginTop: -spacing.sm,
+    marginBottom: spacing.xs,
+    alignSelf: "flex-start",
+    pointerEvents: "none",
+  },
   titles: { flex: 1, paddingHorizontal: spacing.md },
   afterNavigation: { paddingLeft: spacing.sm },
 });

@@ -41,7 +41,7 @@ function TimelineItem({ entry, isLast }: { entry: TimelineEntry; isLast: boolean
         </View>
         {!isLast && <View style={styles.line} />}
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLast && styles.lastTexts]}>
         <Text variant="small" weight="medium">
           {title}
         </Text>
@@ -64,7 +64,9 @@ function TimelineItem({ entry, isLast }: { entry: TimelineEntry; isLast: boolean
     <View role="listitem">
       <Pressable feedback="opacity" onPress={onPress} style={styles.entry}>
         {content}
-        <Icon icon={ArrowRight01Icon} size={18} color="textSecondary" />
+        <View style={styles.chevron}>
+          <Icon icon={ArrowRight01Icon} size={18} color="textSecondary" />
+        </View>
       </Pressable>
     </View>
   );
@@ -82,4 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   line: { flex: 1, width: 2, marginVertical: spacing.xs, backgroundColor: colors.border },
   texts: { flex: 1, paddingTop: 2, paddingBottom: 14 },
+  lastTexts: { paddingBottom: 2 },
+  chevron: { paddingTop: 3 },
 }));
