@@ -73,7 +73,7 @@ export const deleteDocument: PrepareAction = (context) => {
     submitActions(context, [{ entity: "document", op: "delete", entityId, payload: {} }]);
 };
 
-/** Any id, as a search result may name a document that the user can no longer read. */
+/** The policy is always on offer, as a search result that the user may no longer be able to read. */
 export const markDocument: PrepareAction = (context) => {
   const { device, state, chooseOne } = context;
   const entityId = chooseOne(["policy", ...listDocuments(state).map(({ id }) => id)])!;

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 
 import type { SyncPage } from "@/api/generated/types.gen";
+import { SYNC_ENTITIES } from "@/sync/replica/replica-tables";
 
 import type { Device } from "../runtime/device";
 import type { History } from "../runtime/history";
@@ -44,7 +45,7 @@ export async function checkReplica(history: History, device: Device) {
   };
   const request = { method: "GET", path: "/sync", headers };
   const { changes } = parseBody<SyncPage>(await history.deliverRequest(request, employeeId));
-  for (const entity of Object.keys(changes) as (keyof typeof changes)[]) {
+  for (const entity of SYNC_ENTITIES) {
     const expectedRows = Object.fromEntries(changes[entity].map((row) => [row.id, row]));
     expect({ [entity]: Object.fromEntries(replica[entity]) }).toEqual({ [entity]: expectedRows });
   }

@@ -81,7 +81,9 @@ export function createAxiosAdapter(devices: readonly Device[]): AxiosAdapter {
     const { status, headers, body } = await sendDeviceRequest(device, {
       method: config.method!.toUpperCase(),
       url: query.size > 0 ? `${url}?${query}` : url,
-      headers: config.headers.toJSON(true) as Record<string, string>,
+      headers: Object.fromEntries(
+        Object.entries(config.headers.toJSON(true)).map(([name, value]) => [name, String(value)]),
+      ),
       body: config.data ?? undefined,
       signal: config.signal,
     });

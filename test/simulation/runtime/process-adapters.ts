@@ -37,8 +37,8 @@ export function createProcessAdapters(device: Device, killSignal: AbortSignal): 
       get: (_target, name) =>
         Reflect.get(overrides, name) ??
         ((...args: unknown[]) =>
-          runOperation(WRITE_METHOD_PATTERN.test(String(name)), () =>
-            Reflect.apply(Reflect.get(target, name) as () => Promise<unknown>, target, args),
+          runOperation(WRITE_METHOD_PATTERN.test(String(name)), async () =>
+            Reflect.apply(Reflect.get<object, PropertyKey>(target, name), target, args),
           )),
     });
   }
