@@ -54,25 +54,39 @@ export class ReassignmentService implements OnModuleInit {
   }
 
   /** Gives the employee's open assignments and unreached steps away; returns the task count. */
-  async reassignWork(actor: Actor, employeeId: string, successorId: string): Promise<number> {
+  reassignWork(actor: Actor, employeeId: string, successorId: string): Promise<number> {
+    return this.changeFeed.runTransaction((context) =>
+      this.handOverWork(context, actor, employeeId, successorId),
+    );
+  }
+
+  /** Both happen or neither does. */
+  reassignWorkAndDeactivate(actor: Actor, employeeId: string, successorId: string): Promise<void> {
+    return this.employeesService.updateEmployee(employeeId, { active: false }, actor, (context) =>
+      this.handOverWork(context, actor, employeeId, successorId),
+    );
+  }
+
+  private async handOverWork(
+    context: WriteContext,
+    actor: Actor,
+    employeeId: string,
+    successorId: string,
+  ): Promise<number> {
     if (successorId === employeeId) {
       throw new ProblemError("invalid_request", `successorId equals employeeId ${employeeId}`, {
         field: "successorId",
       });
     }
-    return this.changeFeed.runTransaction(async (context) => {
-      assertActivePerformers(await lockEmployees(context.transaction, [successorId]), [
-        successorId,
-      ]);
-      const employeeIds = new Set([employeeId]);
-      const routes = await this.lockWaitingRoutes(context, employeeIds);
-      await this.saveReassignments(
-        context,
-        actor,
-        routes.map((route) => reassignRoute(route, employeeIds, successorId, new Date())),
-      );
-      return routes.length;
-    });
+    assertActivePerformers(await lockEmployees(context.transaction, [successorId]), [successorId]);
+    const employeeIds = new Set([employeeId]);
+    const routes = await this.lockWaitingRoutes(context, employeeIds);
+    await this.saveReassignments(
+      context,
+      actor,
+      routes.map((route) => reassignRoute(route, employeeIds, successorId, new Date())),
+    );
+    return routes.length;
   }
 
   /** No step is skipped: a task that its author cannot take over is aborted. */

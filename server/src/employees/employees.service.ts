@@ -85,10 +85,16 @@ export class EmployeesService implements OnModuleInit {
     });
   }
 
-  /** `active: false` deactivates. */
-  updateEmployee(id: string, fields: Partial<EmployeeFields>, actor: Actor): Promise<void> {
+  /** `active: false` deactivates. `runFirst` shares the transaction. */
+  updateEmployee(
+    id: string,
+    fields: Partial<EmployeeFields>,
+    actor: Actor,
+    runFirst?: (context: WriteContext) => Promise<unknown>,
+  ): Promise<void> {
     return this.runExclusively(async (context) => {
       const profile = await selectProfile(context.transaction, id);
+      await runFirst?.(context);
       await this.writer.writeEmployees(context, [{ ...profile, ...fields }], actor, {
         issuesPasswords: false,
       });

@@ -1,6 +1,7 @@
 import { parse } from "csv-parse/sync";
 
 import { ReassignmentService } from "../../src/assignments/reassignment.service.js";
+import { EmployeesService } from "../../src/employees/employees.service.js";
 import { useGateway } from "../support/gateway.js";
 import { type ConsoleClient, openConsole } from "./console-client.js";
 
@@ -33,7 +34,7 @@ it("finds an employee regardless of case, ё and word order", async () => {
   expect(text).toContain("Пётр Ёлкин (ИТ)");
 });
 
-it("gives a deactivated employee's assignments to the chosen successor", async () => {
+async function createHandover() {
   const [author, performer, successor] = [
     await gateway.createEmployee(),
     await gateway.createEmployee(),
@@ -42,14 +43,37 @@ it("gives a deactivated employee's assignments to the chosen successor", async (
   await gateway
     .requestIntegration("put", "/integration/tasks")
     .send({
-      tasks: [{ id: "lease", authorId: author.id, subject: "Lease", performerIds: [performer.id] }],
+      tasks: [
+        {
+          id: `lease-${performer.id}`,
+          authorId: author.id,
+          subject: "Lease",
+          performerIds: [performer.id],
+        },
+      ],
     })
     .expect(200);
+  return { performer, successor };
+}
+
+it("gives a deactivated employee's assignments to the chosen successor", async () => {
+  const { performer, successor } = await createHandover();
 
   await client.post(`/console/employees/${performer.id}/deactivate`, { login: successor.login });
 
   expect(await gateway.get(ReassignmentService).countWaitingTasks(successor.id)).toBe(1);
   await gateway.requestSignIn(performer).expect(401);
+});
+
+it("reassigns nothing when the deactivation fails", async () => {
+  const { performer, successor } = await createHandover();
+  gateway.get(EmployeesService).registerDeactivationHandler(async (_context, employeeIds) => {
+    if (employeeIds.includes(performer.id)) throw new Error("injected failure");
+  });
+
+  await client.post(`/console/employees/${performer.id}/deactivate`, { login: successor.login });
+
+  expect(await gateway.get(ReassignmentService).countWaitingTasks(performer.id)).toBe(1);
 });
 
 it("tells devices that app lock is required", async () => {

@@ -32,7 +32,11 @@ export class EmployeeHandoverController {
       schema: z.object({ login: z.string().trim().min(1) }),
       renderForm: async (form) => <ReassignmentPage {...await this.loadHandover(id)} form={form} />,
       submit: async ({ login }) => {
-        await this.handOverWork(page, id, login);
+        await this.reassignmentService.reassignWork(
+          page.actor,
+          id,
+          await this.getSuccessorId(id, login),
+        );
         return page.redirect(`employees/${id}/profile`, { notice: "reassigned" });
       },
     });
@@ -52,8 +56,12 @@ export class EmployeeHandoverController {
       schema: z.object({ login: z.string().trim().optional() }),
       renderForm: async (form) => <DeactivationPage {...await this.loadHandover(id)} form={form} />,
       submit: async ({ login }) => {
-        if (login) await this.handOverWork(page, id, login);
-        await this.employeesService.updateEmployee(id, { active: false }, page.actor);
+        if (login) {
+          const successorId = await this.getSuccessorId(id, login);
+          await this.reassignmentService.reassignWorkAndDeactivate(page.actor, id, successorId);
+        } else {
+          await this.employeesService.updateEmployee(id, { active: false }, page.actor);
+        }
         return page.redirect(`employees/${id}/profile`, { notice: "deactivated" });
       },
     });
@@ -68,14 +76,10 @@ export class EmployeeHandoverController {
     return page.redirect(`employees/${id}/profile`, { notice: "saved" });
   }
 
-  private async handOverWork(
-    { actor }: ConsolePage,
-    id: string,
-    successorLogin: string,
-  ): Promise<void> {
+  private async getSuccessorId(id: string, successorLogin: string): Promise<string> {
     const successorId = await this.lookupService.getActiveId(successorLogin);
     if (successorId === id) throw new FieldError("login", messages.sameEmployee);
-    await this.reassignmentService.reassignWork(actor, id, successorId);
+    return successorId;
   }
 
   private async loadHandover(id: string): Promise<Handover> {
