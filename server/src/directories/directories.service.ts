@@ -27,26 +27,33 @@ export class DirectoriesService {
   ) {}
 
   /** Upserts `records`, then deletes `deletedIds`, all or nothing. The last duplicate of an id wins. */
-  async saveRecords(actor: Actor, { records, deletedIds }: RecordBatch): Promise<void> {
+  saveRecords(actor: Actor, batch: RecordBatch): Promise<void> {
+    return this.changeFeed.runTransaction((context) => this.writeRecords(context, actor, batch));
+  }
+
+  /** `saveRecords` inside the caller's transaction. */
+  async writeRecords(
+    context: WriteContext,
+    actor: Actor,
+    { records, deletedIds }: RecordBatch,
+  ): Promise<void> {
     const uniqueRecords = [...new Map(records.map((record) => [record.id, record])).values()];
-    await this.changeFeed.runTransaction(async (context) => {
-      let changedCount = 0;
-      for (let start = 0; start < uniqueRecords.length; start += CHUNK_SIZE) {
-        changedCount += await this.upsertRecords(
-          context,
-          uniqueRecords.slice(start, start + CHUNK_SIZE),
-        );
-      }
-      const deletedCount = await this.deleteRecords(context, deletedIds);
-      if (changedCount + deletedCount === 0) return;
-      const targetIds = [...uniqueRecords.map(({ id }) => id), ...deletedIds];
-      await this.auditService.recordEvent(context.transaction, {
-        ...actor,
-        action: "record.save",
-        targetType: "record",
-        targetId: targetIds.length === 1 ? targetIds[0] : null,
-        details: { changedCount, deletedCount },
-      });
+    let changedCount = 0;
+    for (let start = 0; start < uniqueRecords.length; start += CHUNK_SIZE) {
+      changedCount += await this.upsertRecords(
+        context,
+        uniqueRecords.slice(start, start + CHUNK_SIZE),
+      );
+    }
+    const deletedCount = await this.deleteRecords(context, deletedIds);
+    if (changedCount + deletedCount === 0) return;
+    const targetIds = [...uniqueRecords.map(({ id }) => id), ...deletedIds];
+    await this.auditService.recordEvent(context.transaction, {
+      ...actor,
+      action: "record.save",
+      targetType: "record",
+      targetId: targetIds.length === 1 ? targetIds[0] : null,
+      details: { changedCount, deletedCount },
     });
   }
 

@@ -1,10 +1,11 @@
 import { type EmployeeFields, employeeFieldsSchema } from "../employees/employees.schemas.js";
 import { describeIssue } from "../localization/validation-messages.js";
 import type { Encoding } from "./csv-reader.js";
-import { rowProblems } from "./import-problems.messages.js";
+import { ImportFileError } from "./import-file-error.js";
+import { fileProblems, rowProblems } from "./import-problems.messages.js";
 import { type CellError, parseRows, quoteValue, type RowError } from "./row-parser.js";
 import type { Column } from "./table-header.js";
-import { readTable } from "./table-reader.js";
+import { type Header, readTable } from "./table-reader.js";
 
 const COLUMNS: Column[] = [
   {
@@ -27,6 +28,9 @@ const FALSE_TEXT =
 /** A line break followed by separators: a stray quotation mark has joined rows. */
 const MERGED_ROWS = /\n[^,;\t\n]*[,;\t].*[,;\t]/;
 
+const GIVEN_NAME_HEADER = /^(имя|name)[ *]*$/i;
+const SURNAME_HEADER = /^(фамилия|surname|(last|family)[ _]?name)[ *]*$/i;
+
 export type EmployeeFile = { rows: EmployeeFields[]; errors: RowError[]; ignoredColumns: string[] };
 
 function parseEmployee(values: Map<string, string>): EmployeeFields | CellError[] {
@@ -44,8 +48,16 @@ function parseEmployee(values: Map<string, string>): EmployeeFields | CellError[
   return data && errors.length === 0 ? data : errors;
 }
 
+/** Beside a surname column, "Name" holds only the given name. */
+function assertWholeName(headers: Header[]): void {
+  const first = headers.find(({ text }) => SURNAME_HEADER.test(text))?.text;
+  const second = headers.find(({ text }) => GIVEN_NAME_HEADER.test(text))?.text;
+  if (first && second) throw new ImportFileError(fileProblems.splitName, { first, second });
+}
+
 export async function readEmployeeFile(file: Buffer, encoding: Encoding): Promise<EmployeeFile> {
   const table = await readTable(file, encoding, COLUMNS);
+  assertWholeName(table.headers);
   const { rows, errors } = await parseRows(table, {
     parseRow: parseEmployee,
     getIdentity: ({ login }) => ["login", login],

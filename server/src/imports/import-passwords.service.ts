@@ -6,7 +6,11 @@ import { AuditService } from "../audit/audit.service.js";
 import { createOneTimePassword, hashOneTimePassword } from "../auth/password-hashing.js";
 import { Database } from "../database/database.js";
 import type { IssuedPassword } from "../employees/employee-writer.js";
-import { imports } from "./imports.tables.js";
+import { imports, type PendingPassword } from "./imports.tables.js";
+
+export function toPendingPassword({ id, oneTimePassword }: IssuedPassword): PendingPassword {
+  return { id, hash: hashOneTimePassword(oneTimePassword) };
+}
 
 @Injectable()
 export class ImportPasswordsService {
@@ -58,5 +62,13 @@ export class ImportPasswordsService {
         return employee ? { ...employee, oneTimePassword } : [];
       });
     });
+  }
+
+  /** After an interrupted download, lets `issuePasswords` replace `passwords` with new ones. */
+  async reopenDownload(importId: string, passwords: IssuedPassword[]): Promise<void> {
+    await this.database
+      .update(imports)
+      .set({ pendingPasswords: passwords.map(toPendingPassword) })
+      .where(eq(imports.id, importId));
   }
 }

@@ -43,6 +43,10 @@ export const fileProblems = {
     en: "The columns “{first}” and “{second}” mean the same. Keep one of them.",
     ru: "Столбцы «{first}» и «{second}» означают одно и то же. Оставьте один.",
   },
+  splitName: {
+    en: "The name is split between the columns “{first}” and “{second}”. Join its parts in one column, “Full name”.",
+    ru: "Имя разделено между столбцами «{first}» и «{second}». Объедините его части в один столбец «ФИО».",
+  },
   noRows: {
     en: "The file has no rows below its header.",
     ru: "В файле нет строк после заголовков.",

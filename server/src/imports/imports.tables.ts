@@ -15,6 +15,8 @@ export type ImportPreview = {
   records: RecordRow[];
 };
 
+export type PendingPassword = { id: string; hash: string };
+
 /** An import between its preview and its end, stored so that any instance can continue it. */
 export const imports = pgTable("imports", {
   id: idColumn().primaryKey(),
@@ -25,7 +27,7 @@ export const imports = pgTable("imports", {
   employeeRows: json().$type<EmployeeFields[]>(),
   recordRows: json().$type<NumberedRow<RecordRow>[]>(),
   /** The created employees, until their passwords are downloaded. */
-  pendingPasswords: json().$type<{ id: string; hash: string }[]>(),
+  pendingPasswords: json().$type<PendingPassword[]>(),
   createdAt: timestampColumn().notNull().defaultNow(),
   appliedAt: timestampColumn(),
 });

@@ -1,5 +1,9 @@
 import { parse } from "csv-parse/sync";
+import { eq } from "drizzle-orm";
 
+import { auditEvents } from "../../src/audit/audit.tables.js";
+import { directoryRecords } from "../../src/directories/directories.tables.js";
+import { imports } from "../../src/imports/imports.tables.js";
 import { TestGateway, useGateway } from "../support/gateway.js";
 import { ConsoleClient, openConsole } from "./console-client.js";
 
@@ -72,6 +76,29 @@ it("gives the passwords to only one of two downloads, also after a double click 
   expect(responses.filter(({ text }) => text.includes("twice"))).toHaveLength(1);
 });
 
+it("offers the passwords again after an interrupted download", async () => {
+  const path = await previewEmployees("interrupted");
+  await client.post(path);
+  const countDownloads = () =>
+    gateway.database.$count(auditEvents, eq(auditEvents.action, "employee.downloadPasswords"));
+  const downloadCount = await countDownloads();
+
+  await gateway.database.transaction(async (transaction) => {
+    await transaction.select().from(imports).for("update");
+    const download = gateway
+      .request("post", `${path}/passwords`)
+      .set("Cookie", client.cookie)
+      .type("form")
+      .send({ csrfToken: client.csrfToken });
+    await expect(download.timeout(1000)).rejects.toThrow(/Timeout/);
+  });
+  await expect.poll(countDownloads, { timeout: 10_000 }).toBe(downloadCount + 1);
+
+  await expect
+    .poll(async () => (await client.post(`${path}/passwords`)).text, { timeout: 10_000 })
+    .toContain("interrupted");
+});
+
 it("updates a record by its title and keeps the fields that the file lacks", async () => {
   const user = await gateway.createUser();
   await importRecords("Partners", "Наименование;ИНН;Город\nАкме;0123;Пермь");
@@ -91,4 +118,17 @@ it("refuses an id that belongs to another directory", async () => {
   });
 
   expect(text).toContain("This id belongs to a record in “Projects”");
+});
+
+it("creates a record once after a double click on Import", async () => {
+  const preview = await client.upload("/console/directories/import", "title\nKazan", {
+    directoryName: "Offices",
+  });
+  const path = preview.get("Location") ?? "";
+
+  await Promise.all([client.post(path), client.post(path)]);
+
+  expect(await gateway.database.$count(directoryRecords, eq(directoryRecords.title, "Kazan"))).toBe(
+    1,
+  );
 });

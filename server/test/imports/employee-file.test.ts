@@ -97,3 +97,9 @@ it("prints the rows of a dry run without a database", async () => {
     active: false,
   });
 });
+
+it("refuses a name that is split between columns", async () => {
+  await expect(readFile("Логин;Фамилия;Имя;Отдел\nanna;Белова;Анна;Склад")).rejects.toThrow(
+    "split between the columns “Фамилия” and “Имя”",
+  );
+});

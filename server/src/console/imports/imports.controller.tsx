@@ -1,4 +1,6 @@
-import { Get, Param, Post, type StreamableFile } from "@nestjs/common";
+import { finished } from "node:stream/promises";
+
+import { Get, Logger, Param, Post, type StreamableFile } from "@nestjs/common";
 
 import { ImportPasswordsService } from "../../imports/import-passwords.service.js";
 import { ImportsService } from "../../imports/imports.service.js";
@@ -13,6 +15,8 @@ const IMPORT_PATHS = ["employees/import/:id", "directories/import/:id"];
 
 @ConsoleController()
 export class ImportsController {
+  private readonly logger = new Logger(ImportsController.name);
+
   constructor(
     private readonly importsService: ImportsService,
     private readonly passwordsService: ImportPasswordsService,
@@ -36,6 +40,11 @@ export class ImportsController {
   ): Promise<StreamableFile | string> {
     const passwords = await this.passwordsService.issuePasswords(id, page.actor);
     if (!passwords) return page.redirect(`employees/import/${id}`);
+    finished(page.response)
+      .catch(() => this.passwordsService.reopenDownload(id, passwords))
+      .catch((error: unknown) =>
+        this.logger.error({ err: error }, `reopenDownload of import ${id} failed`),
+      );
     const headers = [common.login, employeeMessages.fullName, employeeMessages.oneTimePassword].map(
       (header) => page.t(header),
     );
