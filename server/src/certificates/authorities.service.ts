@@ -8,6 +8,7 @@ import { Configuration } from "../config/configuration.js";
 import { Database } from "../database/database.js";
 import type { Executor } from "../database/database.js";
 import { ProblemError } from "../problems/problem-error.js";
+import { CertificateFileError } from "./certificate-file-error.js";
 import { decryptCredential, toStoredCertificate } from "./certificate-rows.js";
 import { certificateAuthorities } from "./certificates.tables.js";
 import { canIssueCertificates, isValidAt } from "./x509.js";
@@ -33,7 +34,10 @@ export class AuthoritiesService {
   async addAuthority(actor: Actor, credential: Credential | PublicCredential): Promise<string> {
     const { certificate } = credential;
     if (!canIssueCertificates(certificate)) {
-      throw new ProblemError("invalid_request", `${certificate.subject} is not a CA certificate`);
+      throw new CertificateFileError(
+        "notAuthority",
+        `${certificate.subject} is not a CA certificate`,
+      );
     }
     if (!isValidAt(certificate, new Date())) {
       throw new ProblemError("certificate_expired", `${certificate.subject} is not valid now`);

@@ -4,8 +4,11 @@ import type { webcrypto } from "node:crypto";
 
 import * as x509 from "@peculiar/x509";
 
+import { ProblemError } from "../problems/problem-error.js";
 import { isSelfIssued } from "./x509.js";
 import type { Credential, PublicCredential } from "./x509.js";
+
+export const AUTHORITY_VALIDITY_DAYS = 3650;
 
 const HOUR_MS = 3_600_000;
 const ECDSA_P256 = { name: "ECDSA", namedCurve: "P-256", hash: "SHA-256" };
@@ -64,6 +67,10 @@ export async function issueCertificate(
   publicKey: x509.PublicKeyType,
 ): Promise<PublicCredential> {
   const issuer = authority.certificate;
+  if (profile.notBefore >= issuer.notAfter) {
+    const detail = `notBefore ${profile.notBefore.toJSON()} is after the CA expires at ${issuer.notAfter.toJSON()}`;
+    throw new ProblemError("invalid_request", detail);
+  }
   const issuerKeyId = issuer.getExtension(x509.SubjectKeyIdentifierExtension)?.keyId;
   const signingKey = await importSigningKey(authority.privateKeyDer);
   const certificate = await x509.X509CertificateGenerator.create({

@@ -2,6 +2,10 @@ import { z } from "zod";
 
 import { passwordSchema } from "../employees/employees.schemas.js";
 import { dateTimeSchema, idSchema, sha256Schema } from "../validation/common.schemas.js";
+import { createTextSchema } from "../validation/text.schemas.js";
+
+/** RFC 5280 limits a common name to 64 characters. */
+export const authorityNameSchema = createTextSchema(64).min(1);
 
 export const certificateSchema = z
   .object({

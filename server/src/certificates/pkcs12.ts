@@ -6,25 +6,36 @@ import { X509Certificate, X509ChainBuilder } from "@peculiar/x509";
 import { CertBag, Certificate, PFX, PKCS8ShroudedKeyBag, PrivateKeyInfo } from "pkijs";
 import type { SafeBag, SafeContents } from "pkijs";
 
-import { ProblemError } from "../problems/problem-error.js";
-import type { Credential } from "./x509.js";
+import { CertificateFileError, type CertificateFileReason } from "./certificate-file-error.js";
+import type { Credential, PublicCredential } from "./x509.js";
 
 const MIN_RSA_BITS = 2048;
 const SUPPORTED_CURVES = ["prime256v1", "secp384r1", "secp521r1"];
 
-function createRefusal(reason: string): ProblemError {
-  return new ProblemError("invalid_request", `PKCS #12 file is refused: ${reason}`);
+const DETAILS = {
+  notPkcs12: "it is not DER PKCS #12",
+  wrongPassword: "the password is wrong",
+  legacyEncryption: "it uses RC2 or 3DES encryption; export it again with AES-256",
+  noKeyPair: "it must hold one private key and that key's certificate",
+  unsupportedKey: `its key is neither RSA of at least ${MIN_RSA_BITS} bits nor ECDSA on a NIST curve`,
+} satisfies Partial<Record<CertificateFileReason, string>>;
+
+function createRefusal(reason: keyof typeof DETAILS, cause: string): CertificateFileError {
+  return new CertificateFileError(
+    reason,
+    `PKCS #12 file is refused: ${DETAILS[reason]} (${cause})`,
+  );
 }
 
 /** Reports a library failure inside `step` as a refusal with `reason`. */
 async function runStep<Result>(
-  reason: string,
+  reason: keyof typeof DETAILS,
   step: () => Result | Promise<Result>,
 ): Promise<Result> {
   try {
     return await step();
   } catch (error) {
-    throw createRefusal(`${reason} (${String(error)})`);
+    throw createRefusal(reason, String(error));
   }
 }
 
@@ -47,28 +58,7 @@ function isSupportedKey({ asymmetricKeyType, asymmetricKeyDetails }: KeyObject):
     : SUPPORTED_CURVES.includes(asymmetricKeyDetails?.namedCurve ?? "");
 }
 
-/** Reads the one private key of a PKCS #12 file, its certificate and that certificate's chain. */
-export async function readPkcs12(file: Buffer, passphrase: string): Promise<Credential> {
-  const password = new TextEncoder().encode(passphrase).buffer;
-  const pfx = await runStep("it is not DER PKCS #12", () => PFX.fromBER(new Uint8Array(file)));
-  await runStep("the password is wrong", () => pfx.parseInternalValues({ password }));
-  const bags = await runStep("it uses RC2 or 3DES encryption; export it again with AES-256", () =>
-    decryptBags(pfx, password),
-  );
-
-  const keyBags = bags.filter(
-    (bag) => bag instanceof PKCS8ShroudedKeyBag || bag instanceof PrivateKeyInfo,
-  );
-  const [keyBag] = keyBags;
-  if (!keyBag || keyBags.length > 1)
-    throw createRefusal(`it holds ${keyBags.length} private keys, expected 1`);
-  const key = await runStep("its key is unreadable", () => readPrivateKey(keyBag, passphrase));
-  if (!isSupportedKey(key)) {
-    throw createRefusal(
-      `its key is neither RSA of at least ${MIN_RSA_BITS} bits nor ECDSA on a NIST curve`,
-    );
-  }
-
+async function readChain(bags: SafeBag["bagValue"][], key: KeyObject): Promise<PublicCredential> {
   const certificates = bags
     .filter((bag) => bag instanceof CertBag)
     .filter((bag) => bag.parsedValue instanceof Certificate)
@@ -76,7 +66,25 @@ export async function readPkcs12(file: Buffer, passphrase: string): Promise<Cred
   const certificate = certificates.find((entry) =>
     new NodeCertificate(Buffer.from(entry.rawData)).checkPrivateKey(key),
   );
-  if (!certificate) throw createRefusal("no certificate in it matches its private key");
+  if (!certificate) throw new Error("no certificate matches the private key");
   const [, ...chain] = await new X509ChainBuilder({ certificates }).build(certificate);
-  return { certificate, chain, privateKeyDer: key.export({ type: "pkcs8", format: "der" }) };
+  return { certificate, chain };
+}
+
+/** Reads the one private key of a PKCS #12 file, its certificate and that certificate's chain. */
+export async function readPkcs12(file: Buffer, passphrase: string): Promise<Credential> {
+  const password = new TextEncoder().encode(passphrase).buffer;
+  const pfx = await runStep("notPkcs12", () => PFX.fromBER(new Uint8Array(file)));
+  await runStep("wrongPassword", () => pfx.parseInternalValues({ password }));
+  const bags = await runStep("legacyEncryption", () => decryptBags(pfx, password));
+
+  const keyBags = bags.filter(
+    (bag) => bag instanceof PKCS8ShroudedKeyBag || bag instanceof PrivateKeyInfo,
+  );
+  if (keyBags.length !== 1) throw createRefusal("noKeyPair", `${keyBags.length} private keys`);
+  const key = await runStep("unsupportedKey", () => readPrivateKey(keyBags[0], passphrase));
+  if (!isSupportedKey(key)) throw createRefusal("unsupportedKey", `type ${key.asymmetricKeyType}`);
+
+  const credential = await runStep("noKeyPair", () => readChain(bags, key));
+  return { ...credential, privateKeyDer: key.export({ type: "pkcs8", format: "der" }) };
 }

@@ -1,5 +1,3 @@
-import { readFile } from "node:fs/promises";
-
 import { Command } from "commander";
 
 import { CLI_ACTOR } from "../../audit/actor.js";
@@ -8,16 +6,15 @@ import { runInApplication } from "../../cli/application-context.js";
 import { createArgumentParser } from "../../cli/argument-parser.js";
 import { resolveCallerPath } from "../../cli/caller-path.js";
 import { printLine } from "../../cli/output.js";
+import { readPasswordFile } from "../../cli/password-file.js";
 import { loginSchema, newPasswordSchema } from "../../employees/employees.schemas.js";
 import { AdministratorsService } from "../administrators.service.js";
 
-async function readPassword(path: string): Promise<string> {
-  const [firstLine] = new TextDecoder("utf-8", { fatal: true })
-    .decode(await readFile(path))
-    .split(/\r?\n/);
-  const { error } = newPasswordSchema.safeParse(firstLine);
+async function readNewPassword(path: string): Promise<string> {
+  const password = await readPasswordFile(path);
+  const { error } = newPasswordSchema.safeParse(password);
   if (error) throw new Error(`The password in ${path} is refused: ${error.issues[0].message}`);
-  return firstLine;
+  return password;
 }
 
 export const command = new Command("admin:create")
@@ -27,7 +24,7 @@ export const command = new Command("admin:create")
   .option("--reset", "replace the password if the login exists")
   .action(
     async (login: string, { passwordFile, reset }: { passwordFile?: string; reset?: true }) => {
-      const password = passwordFile ? await readPassword(passwordFile) : createOneTimePassword();
+      const password = passwordFile ? await readNewPassword(passwordFile) : createOneTimePassword();
       await runInApplication(async (application) => {
         const service = application.get(AdministratorsService);
         if (reset && (await service.hasAdministrator(login)))

@@ -5,16 +5,25 @@ import { CLI_ACTOR } from "../../audit/actor.js";
 import { runInApplication } from "../../cli/application-context.js";
 import { createArgumentParser } from "../../cli/argument-parser.js";
 import { printLine } from "../../cli/output.js";
-import { createTextSchema } from "../../validation/text.schemas.js";
 import { AuthoritiesService } from "../authorities.service.js";
-import { createAuthority, createValidityPeriod } from "../certificate-issuing.js";
+import {
+  AUTHORITY_VALIDITY_DAYS,
+  createAuthority,
+  createValidityPeriod,
+} from "../certificate-issuing.js";
+import { authorityNameSchema } from "../certificates.schemas.js";
 
 const dayCountSchema = z.coerce.number().int().min(1).max(10_950);
 
 export const command = new Command("ca:create")
   .description("create the CA that issues certificates from now on, and print its thumbprint")
-  .argument("<name>", "the CA's common name", createArgumentParser(createTextSchema(64).min(1)))
-  .option("--days <count>", "validity in days", createArgumentParser(dayCountSchema), 3650)
+  .argument("<name>", "the CA's common name", createArgumentParser(authorityNameSchema))
+  .option(
+    "--days <count>",
+    "validity in days",
+    createArgumentParser(dayCountSchema),
+    AUTHORITY_VALIDITY_DAYS,
+  )
   .action(async (commonName: string, { days }: { days: number }) => {
     const authority = await createAuthority({ commonName, ...createValidityPeriod(days) });
     printLine(

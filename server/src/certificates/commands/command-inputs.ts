@@ -6,6 +6,7 @@ import { eq } from "drizzle-orm";
 
 import { createArgumentParser } from "../../cli/argument-parser.js";
 import { resolveCallerPath } from "../../cli/caller-path.js";
+import { readPasswordFile } from "../../cli/password-file.js";
 import { Database } from "../../database/database.js";
 import { loginSchema } from "../../employees/employees.schemas.js";
 import { employees } from "../../employees/employees.tables.js";
@@ -16,7 +17,6 @@ export const loginArgument = new Argument("<login>", "the employee's login").arg
   createArgumentParser(loginSchema),
 );
 
-/** A password given as an argument would show in the process list and the shell history. */
 export const passwordFileOption = new Option(
   "--password-file <file>",
   "file whose first line is the PKCS #12 password",
@@ -26,9 +26,7 @@ export async function readPkcs12File(
   path: string,
   passwordFile: string | undefined,
 ): Promise<Credential> {
-  const passwordText =
-    passwordFile === undefined ? "" : new TextDecoder().decode(await readFile(passwordFile));
-  const [password = ""] = passwordText.split(/\r?\n/);
+  const password = passwordFile === undefined ? "" : await readPasswordFile(passwordFile);
   return readPkcs12(await readFile(path), password);
 }
 

@@ -2,21 +2,22 @@ import { Get, Param, Post } from "@nestjs/common";
 import { z } from "zod";
 
 import { AuthoritiesService } from "../../certificates/authorities.service.js";
-import { createAuthority, createValidityPeriod } from "../../certificates/certificate-issuing.js";
+import {
+  AUTHORITY_VALIDITY_DAYS,
+  createAuthority,
+  createValidityPeriod,
+} from "../../certificates/certificate-issuing.js";
+import { authorityNameSchema } from "../../certificates/certificates.schemas.js";
 import { ProblemError } from "../../problems/problem-error.js";
-import { createTextSchema } from "../../validation/text.schemas.js";
 import type { ConsolePage } from "../http/console-page.js";
 import { ConsoleUploadController, CurrentPage } from "../http/console.decorators.js";
 import { submitForm } from "../http/form-submission.js";
+import { ImportAuthorityPage, NewAuthorityPage } from "./certificate-forms.js";
 import {
   CREDENTIAL_PROBLEMS,
   credentialFormSchema,
-  ImportAuthorityPage,
-  NewAuthorityPage,
-  readUploadedCredential,
-} from "./certificate-forms.js";
-
-const VALIDITY_DAYS = 3650;
+  importUploadedCredential,
+} from "./credential-upload.js";
 
 @ConsoleUploadController("certificates/authorities")
 export class AuthoritiesController {
@@ -30,12 +31,12 @@ export class AuthoritiesController {
   @Post("new")
   createAuthority(@CurrentPage() page: ConsolePage): Promise<string> {
     return submitForm(page, {
-      schema: z.object({ name: createTextSchema(64).min(1) }),
+      schema: z.object({ name: authorityNameSchema }),
       renderForm: (form) => <NewAuthorityPage form={form} />,
       submit: async ({ name }) => {
         const authority = await createAuthority({
           commonName: name,
-          ...createValidityPeriod(VALIDITY_DAYS),
+          ...createValidityPeriod(AUTHORITY_VALIDITY_DAYS),
         });
         await this.authoritiesService.addAuthority(page.actor, authority);
         return page.redirect("certificates", { notice: "certificateAdded" });
@@ -54,13 +55,10 @@ export class AuthoritiesController {
       schema: credentialFormSchema,
       renderForm: (form) => <ImportAuthorityPage form={form} />,
       problems: CREDENTIAL_PROBLEMS,
-      submit: async (input) => {
-        await this.authoritiesService.addAuthority(
-          page.actor,
-          await readUploadedCredential(page, input),
-        );
-        return page.redirect("certificates", { notice: "certificateAdded" });
-      },
+      submit: (input) =>
+        importUploadedCredential(page, input, (credential) =>
+          this.authoritiesService.addAuthority(page.actor, credential),
+        ),
     });
   }
 

@@ -1,35 +1,12 @@
 import type { VNode } from "preact";
-import { z } from "zod";
 
-import { readCertificateFile } from "../../certificates/certificate-file.js";
-import { readPkcs12 } from "../../certificates/pkcs12.js";
-import type { Credential, PublicCredential } from "../../certificates/x509.js";
-import type { ConsolePage } from "../http/console-page.js";
-import { type FormProblems, type FormState, getUploadedFile } from "../http/form-submission.js";
+import type { FormState } from "../http/form-submission.js";
 import { common } from "../ui/common.messages.js";
 import { FormPage } from "../ui/dialog-pages.js";
 import { FileField, PasswordField, SelectField, TextField } from "../ui/fields.js";
 import { usePage } from "../ui/page-context.js";
 import { messages } from "./certificates.messages.js";
-
-const CONTENTS = ["withKey", "withoutKey"] as const;
-
-export const credentialFormSchema = z.object({ content: z.enum(CONTENTS), password: z.string() });
-
-export const CREDENTIAL_PROBLEMS: FormProblems = {
-  invalid_request: ["file", messages.unreadable],
-  certificate_untrusted: ["file", messages.untrusted],
-  certificate_expired: ["file", messages.notValidNow],
-  id_conflict: ["file", messages.alreadyKnown],
-};
-
-export async function readUploadedCredential(
-  page: ConsolePage,
-  { content, password }: z.infer<typeof credentialFormSchema>,
-): Promise<Credential | PublicCredential> {
-  const { file } = getUploadedFile(page);
-  return content === "withKey" ? readPkcs12(file, password) : readCertificateFile(file);
-}
+import { CONTENTS } from "./credential-upload.js";
 
 function CredentialFields(): VNode {
   const { t } = usePage();

@@ -12,16 +12,15 @@ import { createFormState, submitForm } from "../http/form-submission.js";
 import { readListRequest } from "../http/paging.js";
 import { common } from "../ui/common.messages.js";
 import { FormPage } from "../ui/dialog-pages.js";
-import {
-  CREDENTIAL_PROBLEMS,
-  credentialFormSchema,
-  ImportCertificatePage,
-  IssuePage,
-  readUploadedCredential,
-} from "./certificate-forms.js";
+import { ImportCertificatePage, IssuePage } from "./certificate-forms.js";
 import { CertificateListPage, shortenThumbprint } from "./certificate-list-page.js";
 import { CertificateLookupService } from "./certificate-lookup.service.js";
 import { messages } from "./certificates.messages.js";
+import {
+  CREDENTIAL_PROBLEMS,
+  credentialFormSchema,
+  importUploadedCredential,
+} from "./credential-upload.js";
 
 @ConsoleUploadController("certificates")
 export class CertificatesController {
@@ -77,12 +76,9 @@ export class CertificatesController {
       problems: CREDENTIAL_PROBLEMS,
       submit: async (input) => {
         const employeeId = await this.employeeLookup.getActiveId(input.login);
-        await this.issuanceService.importCertificate(
-          page.actor,
-          employeeId,
-          await readUploadedCredential(page, input),
+        return importUploadedCredential(page, input, (credential) =>
+          this.issuanceService.importCertificate(page.actor, employeeId, credential),
         );
-        return page.redirect("certificates", { notice: "certificateAdded" });
       },
     });
   }

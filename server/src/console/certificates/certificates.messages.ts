@@ -15,19 +15,6 @@ export const messages = {
   withKey: { en: "A certificate and its key (PFX, P12)", ru: "Сертификат с ключом (PFX, P12)" },
   withoutKey: { en: "Only a certificate (PEM, CER)", ru: "Только сертификат (PEM, CER)" },
   filePassword: { en: "The file’s password, if any", ru: "Пароль файла, если есть" },
-  unreadable: {
-    en: "The file is refused. Check its content, purpose and password; a PFX file must be encrypted with AES-256",
-    ru: "Файл не принят. Проверьте содержимое, назначение и пароль; файл PFX должен быть зашифрован AES-256",
-  },
-  untrusted: {
-    en: "Its authority is not trusted. Import the authority’s certificate first",
-    ru: "Удостоверяющий центр не в списке доверенных. Сначала импортируйте его сертификат",
-  },
-  notValidNow: { en: "The certificate is not valid now", ru: "Сертификат сейчас недействителен" },
-  alreadyKnown: {
-    en: "This certificate is already registered",
-    ru: "Этот сертификат уже зарегистрирован",
-  },
   authorities: { en: "Certificate authorities", ru: "Удостоверяющие центры" },
   noAuthority: {
     en: "Create an authority, or import yours, before employees can sign.",
