@@ -1,5 +1,5 @@
 import "reflect-metadata";
-import { X509Certificate } from "@peculiar/x509";
+import { SubjectKeyIdentifierExtension, X509Certificate } from "@peculiar/x509";
 import * as asn1js from "asn1js";
 import * as pkijs from "pkijs";
 
@@ -41,6 +41,22 @@ function getCertificateHash(signingCertificate: unknown): string | null {
   return getHex(getItems(signerId).find((item) => item instanceof asn1js.OctetString));
 }
 
+function toX509Certificate(certificate: pkijs.Certificate): X509Certificate {
+  return new X509Certificate(certificate.toSchema().toBER());
+}
+
+/** `sid` is an issuer with a serial number, or a subject key identifier (RFC 5652, 5.3). */
+function matchesSignerId(certificate: pkijs.Certificate, sid: unknown): boolean {
+  if (sid instanceof pkijs.IssuerAndSerialNumber) {
+    return (
+      certificate.issuer.isEqual(sid.issuer) && certificate.serialNumber.isEqual(sid.serialNumber)
+    );
+  }
+  if (!(sid instanceof asn1js.Primitive)) return false;
+  const extension = toX509Certificate(certificate).getExtension(SubjectKeyIdentifierExtension);
+  return extension?.keyId === Buffer.from(sid.valueBlock.valueHexView).toString("hex");
+}
+
 function readDetachedSignedData(der: Buffer): pkijs.SignedData {
   const { offset, result } = asn1js.fromBER(der);
   if (offset !== der.length) throw new Error("it is not exactly one ASN.1 value");
@@ -61,18 +77,13 @@ export function parseDetachedSignature(der: Buffer): ParsedSignature {
   if (!signer || signerInfos.length > 1) throw new Error(`it has ${signerInfos.length} signers`);
   const { sid, signedAttrs } = signer;
   if (!signedAttrs) throw new Error("it has no signed attributes");
-  if (!(sid instanceof pkijs.IssuerAndSerialNumber))
-    throw new Error("sid is not issuerAndSerialNumber");
   const digestAlgorithm = signer.digestAlgorithm.algorithmId;
   if (!digestAlgorithms.some(({ algorithmId }) => algorithmId === digestAlgorithm)) {
     throw new Error(`digestAlgorithms omits ${digestAlgorithm}`);
   }
 
   const embedded = certificates.filter((entry) => entry instanceof pkijs.Certificate);
-  const signerCertificate = embedded.find(
-    ({ issuer, serialNumber }) =>
-      issuer.isEqual(sid.issuer) && serialNumber.isEqual(sid.serialNumber),
-  );
+  const signerCertificate = embedded.find((entry) => matchesSignerId(entry, sid));
   if (!signerCertificate) throw new Error("it omits the signer's certificate");
 
   const { attributes } = signedAttrs;
@@ -84,8 +95,8 @@ export function parseDetachedSignature(der: Buffer): ParsedSignature {
   if (messageDigestHex === null) throw new Error("it has no messageDigest attribute");
   const signingTime = getAttributeValue(attributes, OID.signingTime);
   return {
-    certificate: new X509Certificate(signerCertificate.toSchema().toBER()),
-    intermediates: embedded.map((entry) => new X509Certificate(entry.toSchema().toBER())),
+    certificate: toX509Certificate(signerCertificate),
+    intermediates: embedded.map(toX509Certificate),
     digestAlgorithm,
     signatureAlgorithm: signer.signatureAlgorithm.algorithmId,
     messageDigestHex,

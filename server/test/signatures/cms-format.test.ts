@@ -22,6 +22,12 @@ it("accepts a signature made by OpenSSL", async () => {
   expect(result).toMatchObject({ valid: true, thumbprint: getThumbprint(signer.certificate) });
 });
 
+it("accepts a signer that is named by its key identifier", async () => {
+  const result = await verifySignature(signWithOpenSsl(signerFiles, CONTENT, "-cades -keyid"));
+
+  expect(result.valid).toBe(true);
+});
+
 it("accepts the signature of an empty file", async () => {
   const hashSha256 = createHash("sha256").digest("hex");
 
