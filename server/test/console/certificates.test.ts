@@ -1,5 +1,5 @@
 import { exportPkcs12, issueWithOpenSsl } from "../certificates/openssl.js";
-import { useGateway } from "../support/gateway.js";
+import { TestGateway, useGateway } from "../support/gateway.js";
 import { type ConsoleClient, openConsole } from "./console-client.js";
 
 const gateway = useGateway({ SIGNING_KEY_ENCRYPTION_KEY: Buffer.alloc(32).toString("base64") });
@@ -49,4 +49,18 @@ it.each([
   ["a person's certificate", leaf.cert, "withoutKey", "This certificate cannot issue others"],
 ])("names the cause when an authority's file is %s", async (_case, file, content, expected) => {
   expect((await uploadAuthority(file, content)).text).toContain(expected);
+});
+
+it("reports on Overview that another encryption key cannot read the CA's key", async () => {
+  await client.post("/console/certificates/authorities/new", { name: "Northwind CA" });
+  const otherGateway = new TestGateway({
+    ...gateway.environment,
+    SIGNING_KEY_ENCRYPTION_KEY: Buffer.alloc(32, 1).toString("base64"),
+  });
+  await otherGateway.start();
+  onTestFinished(() => otherGateway.stop());
+
+  const { text } = await otherGateway.request("get", "/console").set("Cookie", client.cookie);
+
+  expect(text).toContain("Keys are unreadable");
 });

@@ -2,21 +2,26 @@ import type { VNode } from "preact";
 
 import { bindValues } from "../../localization/message.js";
 import { GATEWAY_VERSION } from "../../version/gateway-version.js";
-import type { ConsolePage } from "../http/console-page.js";
 import { ActionButton } from "../ui/buttons.js";
-import { Banner, Card, SettingRow, Status } from "../ui/containers.js";
-import { usePage } from "../ui/page-context.js";
+import { Card, SettingRow, Status } from "../ui/containers.js";
 import { Time } from "../ui/time.js";
 import { messages } from "./overview.messages.js";
 import type { Overview } from "./overview.service.js";
 
 const GIGABYTE = 1024 ** 3;
 
-export function buildSetupLink({ publicUrl, request }: ConsolePage): string {
-  return `paraph://connect?server=${encodeURIComponent(publicUrl ?? `${request.protocol}://${request.host}`)}`;
-}
+const SIGNING_STATUSES = {
+  ready: { tone: "success", label: messages.working },
+  noAuthority: { tone: "neutral", label: messages.noAuthority },
+  keyUnreadable: { tone: "danger", label: messages.keyUnreadable },
+} as const;
 
-export function HealthCard({ organisation, freeBytes, lastBackendContact }: Overview): VNode {
+export function HealthCard({
+  organisation,
+  freeBytes,
+  lastBackendContact,
+  signingState,
+}: Overview): VNode {
   return (
     <Card title={messages.health} isFlush>
       <SettingRow label={messages.database}>
@@ -33,6 +38,12 @@ export function HealthCard({ organisation, freeBytes, lastBackendContact }: Over
             })}
           />
         )}
+      </SettingRow>
+      <SettingRow
+        label={messages.signing}
+        hint={signingState === "keyUnreadable" ? messages.keyUnreadableHint : undefined}
+      >
+        <Status {...SIGNING_STATUSES[signingState]} />
       </SettingRow>
       <SettingRow label={messages.gateway}>{GATEWAY_VERSION}</SettingRow>
       <SettingRow
@@ -64,24 +75,6 @@ export function SecurityCard({ organisation: { isAppLockRequired } }: Overview):
           look="small"
         />
       </SettingRow>
-    </Card>
-  );
-}
-
-export function SetupCard(): VNode {
-  const page = usePage();
-  return (
-    <Card title={messages.setup}>
-      <img
-        class="setup-code"
-        src={page.buildUrl("setup-code.svg")}
-        alt={page.t(messages.setupCode)}
-        width="216"
-        height="216"
-      />
-      <p class="secondary">{page.t(messages.setupHint)}</p>
-      <code>{buildSetupLink(page)}</code>
-      {!page.publicUrl && <Banner tone="accent">{page.t(messages.noPublicUrl)}</Banner>}
     </Card>
   );
 }

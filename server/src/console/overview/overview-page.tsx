@@ -11,9 +11,10 @@ import { FileField } from "../ui/fields.js";
 import { Layout } from "../ui/layout.js";
 import { usePage } from "../ui/page-context.js";
 import { Time } from "../ui/time.js";
-import { HealthCard, SecurityCard, SetupCard } from "./overview-cards.js";
+import { HealthCard, SecurityCard } from "./overview-cards.js";
 import { messages } from "./overview.messages.js";
 import type { Overview } from "./overview.service.js";
+import { SetupCard } from "./setup-card.js";
 
 function UsageFigure({
   label,

@@ -7,10 +7,10 @@ import { OrganisationService } from "../../organisation/organisation.service.js"
 import type { ConsolePage } from "../http/console-page.js";
 import { ConsoleUploadController, CurrentPage } from "../http/console.decorators.js";
 import { getUploadedFile, submitForm } from "../http/form-submission.js";
-import { buildSetupLink } from "./overview-cards.js";
 import { LicencePage, OverviewPage } from "./overview-page.js";
 import { messages } from "./overview.messages.js";
 import { OverviewService } from "./overview.service.js";
+import { buildSetupLink } from "./setup-card.js";
 
 @ConsoleUploadController()
 export class OverviewController {

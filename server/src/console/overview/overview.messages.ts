@@ -35,6 +35,13 @@ export const messages = {
   working: { en: "Working", ru: "Работает" },
   freeSpace: { en: "{size} GB free", ru: "Свободно {size} ГБ" },
   notWritable: { en: "Not writable", ru: "Нет доступа на запись" },
+  signing: { en: "Signing", ru: "Подписание" },
+  noAuthority: { en: "No valid authority", ru: "Нет действующего центра" },
+  keyUnreadable: { en: "Keys are unreadable", ru: "Ключи не читаются" },
+  keyUnreadableHint: {
+    en: "Restore the original SIGNING_KEY_ENCRYPTION_KEY",
+    ru: "Верните прежнее значение SIGNING_KEY_ENCRYPTION_KEY",
+  },
   backendVersion: { en: "Back-end version", ru: "Версия корпоративной системы" },
   notReported: {
     en: "From the settings, until the back end reports its own",
@@ -54,9 +61,11 @@ export const messages = {
   setup: { en: "Connect a phone", ru: "Подключение телефона" },
   setupCode: { en: "Setup QR code", ru: "QR-код для подключения" },
   setupHint: {
-    en: "An employee scans this code or opens the link, confirms the address and signs in. Neither holds a password.",
-    ru: "Сотрудник сканирует код или открывает ссылку, подтверждает адрес и входит. Пароля в них нет.",
+    en: "An employee scans the code, opens the link or types the address, and then signs in.",
+    ru: "Сотрудник сканирует код, открывает ссылку или вводит адрес, а затем входит.",
   },
+  address: { en: "Address", ru: "Адрес" },
+  setupLink: { en: "Link", ru: "Ссылка" },
   noPublicUrl: {
     en: "PUBLIC_URL is not set, so the code holds the address in your browser. Phones may not reach it.",
     ru: "Параметр PUBLIC_URL не задан, поэтому в коде адрес из вашего браузера. Телефонам он может быть недоступен.",

@@ -4,6 +4,7 @@ import { Injectable, Logger } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 
 import { ApiKeysService } from "../../api-keys/api-keys.service.js";
+import { AuthoritiesService } from "../../certificates/authorities.service.js";
 import { Configuration } from "../../config/configuration.js";
 import { Database } from "../../database/database.js";
 import { employees } from "../../employees/employees.tables.js";
@@ -12,6 +13,7 @@ import {
   OrganisationService,
   type OrganisationState,
 } from "../../organisation/organisation.service.js";
+import { ProblemError } from "../../problems/problem-error.js";
 
 export type Overview = {
   usage: LicenceUsage;
@@ -20,6 +22,7 @@ export type Overview = {
   lastBackendContact: Date | null;
   /** Null when FILE_DIRECTORY is not writable. */
   freeBytes: number | null;
+  signingState: "ready" | "noAuthority" | "keyUnreadable";
 };
 
 @Injectable()
@@ -32,6 +35,7 @@ export class OverviewService {
     private readonly licencesService: LicencesService,
     private readonly organisationService: OrganisationService,
     private readonly apiKeysService: ApiKeysService,
+    private readonly authoritiesService: AuthoritiesService,
   ) {}
 
   async loadOverview(): Promise<Overview> {
@@ -41,7 +45,20 @@ export class OverviewService {
       activeEmployeeCount: await this.database.$count(employees, eq(employees.active, true)),
       lastBackendContact: await this.apiKeysService.getLastBackendContact(),
       freeBytes: await this.measureFreeBytes(),
+      signingState: await this.checkSigning(),
     };
+  }
+
+  private async checkSigning(): Promise<Overview["signingState"]> {
+    const issuer = (await this.authoritiesService.listAuthorities()).find(({ hasKey }) => hasKey);
+    if (!issuer || issuer.validTo < new Date()) return "noAuthority";
+    try {
+      await this.authoritiesService.loadIssuingAuthority();
+      return "ready";
+    } catch (error) {
+      if (error instanceof ProblemError) return "keyUnreadable";
+      throw error;
+    }
   }
 
   private async measureFreeBytes(): Promise<number | null> {
