@@ -338,7 +338,7 @@ CREATE INDEX "documents_author_id_index" ON "documents" USING btree ("author_id"
 CREATE INDEX "documents_search_number_index" ON "documents" USING btree ("search_number");--> statement-breakpoint
 CREATE INDEX "documents_shared_recency_index" ON "documents" USING btree ("updated_at") WHERE is_organisation_wide and not deleted;--> statement-breakpoint
 CREATE INDEX "documents_shared_substring_index" ON "documents" USING gin ((string_to_array(translate(search_text, 'abekmhopctyx', 'авекмнорстух') || ' ' || search_number, null) || string_to_array(regexp_replace(translate(search_text, 'abekmhopctyx', 'авекмнорстух') || ' ' || search_number, '(..)', '\1 ', 'g'), ' ') || string_to_array(regexp_replace(substr(translate(search_text, 'abekmhopctyx', 'авекмнорстух') || ' ' || search_number, 2), '(..)', '\1 ', 'g'), ' '))) WHERE is_organisation_wide;--> statement-breakpoint
-CREATE INDEX "employees_name_id_index" ON "employees" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "employees_name_id_index" ON "employees" USING btree (translate("name", 'Ёё', 'Ее'),"id");--> statement-breakpoint
 CREATE INDEX "feed_entries_revision_index" ON "feed_entries" USING btree ("feed_id","revision");--> statement-breakpoint
 CREATE INDEX "feed_entries_tombstone_index" ON "feed_entries" USING btree ("changed_at") WHERE "feed_entries"."is_deletion";--> statement-breakpoint
 CREATE INDEX "file_uploads_uploaded_at_index" ON "file_uploads" USING btree ("uploaded_at");--> statement-breakpoint

@@ -1,6 +1,12 @@
+import { type Column, type SQL, sql } from "drizzle-orm";
 import { boolean, index, pgTable, text } from "drizzle-orm/pg-core";
 
 import { idColumn, timestampColumn } from "../database/columns.js";
+
+/** By code point, Ё would sort before А and ё after я. */
+export function getNameSortKey(name: Column): SQL {
+  return sql`translate(${name}, 'Ёё', 'Ее')`;
+}
 
 export const employees = pgTable(
   "employees",
@@ -17,7 +23,7 @@ export const employees = pgTable(
     oneTimePasswordHash: text(),
     createdAt: timestampColumn().notNull().defaultNow(),
   },
-  (table) => [index().on(table.name, table.id)],
+  (table) => [index("employees_name_id_index").on(getNameSortKey(table.name), table.id)],
 );
 
 export type EmployeeRow = typeof employees.$inferSelect;

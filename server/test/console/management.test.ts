@@ -150,3 +150,23 @@ it("leaves events outside the chosen dates out of the export", async () => {
 
   expect(parse(text, { bom: true, columns: true })).toEqual([]);
 });
+
+it("sorts Ё with Е in the list of employees", async () => {
+  for (const name of ["Жуков Sorted", "Ёжиков Sorted", "Белова Sorted"])
+    await gateway.createEmployee({ name });
+
+  const { text } = await client.get("/console/employees?query=sorted");
+
+  expect(text).toMatch(/Белова.*Ёжиков.*Жуков/);
+});
+
+it("finds a wipe under its owner's login", async () => {
+  const { login, deviceId } = await gateway.createUser({ name: "Anna" });
+  await client.post(`/console/devices/${deviceId}/wipe`);
+
+  const { text } = await client.get(`/console/audit/export?login=${login}&action=device.wipe`);
+
+  expect(parse(text, { bom: true, columns: true })).toMatchObject([
+    { Subject: expect.stringMatching(/Anna$/) },
+  ]);
+});

@@ -78,6 +78,20 @@ select {
   height: var(--control-height);
   padding-block: 0;
 }
+/* The native arrow ignores padding, so two gradients draw one. */
+select {
+  padding-right: 32px;
+  background-image:
+    linear-gradient(45deg, transparent 50%, var(--text-secondary) 50%),
+    linear-gradient(135deg, var(--text-secondary) 50%, transparent 50%);
+  background-position:
+    right 19px center,
+    right 14px center;
+  background-size: 5px 5px;
+  background-repeat: no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
 textarea {
   field-sizing: content;
   resize: vertical;

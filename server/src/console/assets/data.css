@@ -148,6 +148,7 @@ code {
   font:
     12px/16px ui-monospace,
     monospace;
+  word-break: break-all;
   user-select: all;
 }
 code.secret {
@@ -173,6 +174,10 @@ th {
   font-weight: 500;
   text-align: left;
   overflow-wrap: normal;
+}
+/* In a table of up to four columns, long values elsewhere must not squeeze the title. */
+th:first-child:nth-last-child(-n + 4):not(.compact) {
+  width: 28%;
 }
 th,
 td {

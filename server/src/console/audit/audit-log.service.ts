@@ -26,6 +26,7 @@ export type AuditFilter = z.infer<typeof auditFilterSchema>;
 
 export type AuditEntry = typeof auditEvents.$inferSelect & {
   actorName: string;
+  actorLogin: string;
   targetName: string;
 };
 
@@ -34,9 +35,16 @@ const ACTOR_NAME = sql<string>`coalesce(case actor_type
   when 'integration' then (select name from api_keys where id = actor_id)
   end, actor_id, '')`;
 
+const ACTOR_LOGIN = sql<string>`coalesce(case actor_type
+  when 'employee' then (select login from employees where id = actor_id)
+  when 'administrator' then actor_id
+  end, '')`;
+
+/** A device is followed by its owner, unless the owner is the actor. */
 const TARGET_NAME = sql<string>`coalesce(case target_type
   when 'employee' then (select name from employees where id = target_id)
-  when 'device' then (select model from devices where id = target_id)
+  when 'device' then (select concat_ws(' · ', nullif(model, ''), case when actor_type <> 'employee' then name end)
+    from devices join employees on employees.id = employee_id where devices.id = target_id)
   when 'task' then (select subject from tasks where id = target_id)
   when 'assignment' then details ->> 'subject'
   when 'document' then (select name from documents where id = target_id)
@@ -46,7 +54,7 @@ const TARGET_NAME = sql<string>`coalesce(case target_type
   when 'certificate' then coalesce(details ->> 'owner', (select owner from certificates where thumbprint = target_id))
   end, target_id, '')`;
 
-/** Events by an administrator with this login, and events by or about such an employee. */
+/** Events by an administrator with this login, and events by or about such an employee or their devices and certificates. */
 function involvesLogin(login: string): SQL | undefined {
   const { actorType, actorId, targetType, targetId } = auditEvents;
   const employeeId = sql`(select id from employees where login = ${login})`;
@@ -54,6 +62,8 @@ function involvesLogin(login: string): SQL | undefined {
     and(eq(actorType, "administrator"), eq(actorId, login)),
     and(eq(actorType, "employee"), eq(actorId, employeeId)),
     and(eq(targetType, "employee"), eq(targetId, employeeId)),
+    sql`target_type = 'device' and target_id in (select id from devices where employee_id = ${employeeId})`,
+    sql`target_type = 'certificate' and target_id in (select thumbprint from certificates where employee_id = ${employeeId})`,
   );
 }
 
@@ -68,7 +78,12 @@ export class AuditLogService {
     beforeId?: number,
   ): Promise<AuditEntry[]> {
     const rows = await this.database
-      .select({ event: auditEvents, actorName: ACTOR_NAME, targetName: TARGET_NAME })
+      .select({
+        event: auditEvents,
+        actorName: ACTOR_NAME,
+        actorLogin: ACTOR_LOGIN,
+        targetName: TARGET_NAME,
+      })
       .from(auditEvents)
       .where(
         and(

@@ -13,7 +13,7 @@ import { NoMatches } from "../ui/paged-list.js";
 import { Table, TitleCell } from "../ui/table.js";
 import { Time } from "../ui/time.js";
 import type { AuditEntry, AuditFilter } from "./audit-log.service.js";
-import { actionLabels, actorLabels, getActionLabel, messages } from "./audit.messages.js";
+import { actionLabels, actorLabels, getEventLabel, messages } from "./audit.messages.js";
 
 function Filters({ filter }: { filter: AuditFilter }): VNode {
   const { t, buildUrl } = usePage();
@@ -88,7 +88,7 @@ export function AuditPage({
             columns={[
               {
                 header: messages.action,
-                render: ({ action }) => <TitleCell title={t(getActionLabel(action))} />,
+                render: (entry) => <TitleCell title={t(getEventLabel(entry))} />,
               },
               {
                 header: messages.actor,

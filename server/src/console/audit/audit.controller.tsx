@@ -7,9 +7,10 @@ import type { ConsolePage } from "../http/console-page.js";
 import { ConsoleController, CurrentPage } from "../http/console.decorators.js";
 import { createCsvDownload } from "../http/csv-download.js";
 import { PAGE_SIZE } from "../http/paging.js";
+import { common } from "../ui/common.messages.js";
 import { type AuditEntry, auditFilterSchema, AuditLogService } from "./audit-log.service.js";
 import { AuditPage } from "./audit-page.js";
-import { actorLabels, getActionLabel, messages } from "./audit.messages.js";
+import { actorLabels, getEventLabel, messages } from "./audit.messages.js";
 
 const beforeIdSchema = z.coerce.number().int().optional().catch(undefined);
 const EXPORT_HEADERS = [
@@ -18,6 +19,7 @@ const EXPORT_HEADERS = [
   messages.actionCode,
   messages.actorType,
   messages.actor,
+  common.login,
   messages.target,
   messages.targetId,
   messages.details,
@@ -30,10 +32,11 @@ async function* formatBatches(
   for await (const entries of batches) {
     yield entries.map((entry) => [
       entry.occurredAt.toISOString(),
-      t(getActionLabel(entry.action)),
+      t(getEventLabel(entry)),
       entry.action,
       t(actorLabels[entry.actorType]),
       entry.actorName,
+      entry.actorLogin,
       entry.targetName,
       entry.targetId ?? "",
       JSON.stringify(entry.details),

@@ -77,6 +77,21 @@ export const actionLabels: Record<string, Message> = {
   "audit.export": { en: "Audit log exported", ru: "Журнал выгружен" },
 };
 
-export function getActionLabel(action: string): Message {
-  return actionLabels[action] ?? { en: action, ru: action };
+const resultLabels: Record<string, Message> = {
+  approved: { en: "Decision: approved", ru: "Решение: согласовано" },
+  rejected: { en: "Decision: rejected", ru: "Решение: отклонено" },
+  done: { en: "Decision: completed", ru: "Решение: выполнено" },
+  forwarded: { en: "Decision: forwarded", ru: "Решение: переадресовано" },
+};
+
+export function getEventLabel({
+  action,
+  details,
+}: {
+  action: string;
+  details: Record<string, unknown>;
+}): Message {
+  const resultLabel =
+    action === "assignment.complete" ? resultLabels[String(details.result)] : undefined;
+  return resultLabel ?? actionLabels[action] ?? { en: action, ru: action };
 }

@@ -3,7 +3,11 @@ import { and, desc, eq, exists, inArray, ne, type SQL, sql } from "drizzle-orm";
 
 import { Database } from "../../database/database.js";
 import { loginSchema } from "../../employees/employees.schemas.js";
-import { type EmployeeProfile, employees } from "../../employees/employees.tables.js";
+import {
+  type EmployeeProfile,
+  employees,
+  getNameSortKey,
+} from "../../employees/employees.tables.js";
 import { ProblemError } from "../../problems/problem-error.js";
 import { IS_LIVE_SESSION } from "../../sessions/session-queries.js";
 import { sessions } from "../../sessions/sessions.tables.js";
@@ -57,7 +61,7 @@ export class EmployeeLookupService {
       .select({ value: login, label: name })
       .from(employees)
       .where(and(eq(active, true), ne(id, employee.id)))
-      .orderBy(desc(eq(department, employee.department)), name)
+      .orderBy(desc(eq(department, employee.department)), getNameSortKey(name))
       .limit(SUGGESTION_COUNT);
   }
 
@@ -71,7 +75,7 @@ export class EmployeeLookupService {
       .select({ id })
       .from(employees)
       .where(condition)
-      .orderBy(name, id)
+      .orderBy(getNameSortKey(name), id)
       .offset(offset)
       .limit(limit);
     const liveSessions = this.database
@@ -92,6 +96,6 @@ export class EmployeeLookupService {
       })
       .from(employees)
       .where(inArray(id, pageIds))
-      .orderBy(name, id);
+      .orderBy(getNameSortKey(name), id);
   }
 }
