@@ -12,6 +12,7 @@ import { Button } from "@/ui/button";
 import { ConfirmDialog } from "@/ui/confirm-dialog";
 import { ErrorText } from "@/ui/field";
 import { FullScreenModal } from "@/ui/full-screen-modal";
+import { runAfterDismissal } from "@/ui/run-after-dismissal";
 
 import { PhotoStrip } from "./photo-strip";
 import { useScan } from "./use-scan";
@@ -30,6 +31,12 @@ export function ScanModal({ onSave, onClose }: ScanModalProps): ReactElement {
   const [isReady, setIsReady] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const count = photos.length;
+
+  /** When both close at once, iOS dismisses only the dialog and leaves an empty modal on screen. */
+  function discardPhotos(): void {
+    setIsDiscarding(false);
+    runAfterDismissal(onClose);
+  }
 
   return (
     <FullScreenModal
@@ -70,7 +77,7 @@ export function ScanModal({ onSave, onClose }: ScanModalProps): ReactElement {
         isDestructive
         title={t("documents.camera.discardTitle")}
         confirmLabel={t("common.delete")}
-        onConfirm={onClose}
+        onConfirm={discardPhotos}
         onCancel={() => setIsDiscarding(false)}
       />
     </FullScreenModal>
