@@ -1,2 +1,2 @@
-export { RootErrorBoundary as ErrorBoundary } from "@/features/shell/failure-screens";
+export { RootErrorBoundary as ErrorBoundary } from "@/features/shell/error-boundaries";
 export { RootLayout as default } from "@/features/shell/root-layout";

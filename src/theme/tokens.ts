@@ -15,7 +15,7 @@ export const sizes = {
   wideBreakpoint: 768,
 } as const;
 
-export const durationsMs = { fast: 160, standard: 240 } as const;
+export const durationsMs = { fast: 160, standard: 240, slow: 400 } as const;
 
 /** Each name is the font's PostScript name and its file name, so iOS and Android both resolve it. */
 export const fontFamilies = { regular: "Inter-Regular", medium: "Inter-Medium" } as const;

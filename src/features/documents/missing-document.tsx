@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { hasErrorCode } from "@/api/gateway-error";
 import { getErrorMessage } from "@/features/sync-status/error-message";
-import { DocumentNotFound } from "@/features/viewer/route-document";
+import { DocumentNotFound } from "@/features/viewer/missing-document";
 import { useTranslation } from "@/i18n";
 import { EmptyState } from "@/ui/empty-state";
 import { DetailSkeleton } from "@/ui/skeleton";

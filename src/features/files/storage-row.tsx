@@ -15,7 +15,7 @@ export function StorageRow(): ReactElement {
       icon={Database02Icon}
       label={t("files.storage.title")}
       value={usageText}
-      onPress={() => router.push("/settings/storage")}
+      onPress={() => router.navigate("/settings/storage")}
     />
   );
 }

@@ -5,7 +5,7 @@ import { DiskFullError } from "@/platform/file-storage";
 import { useAdapters } from "@/state/app-state-provider";
 import { FileTooLargeError } from "@/sync/files/import-file";
 
-/** Words the failure of an import or a save, and reports one that has no known cause. */
+/** Returns the message for a failed import or save, and reports an error with no known cause. */
 export function useFileErrorMessage(): (error: unknown, fallbackMessage?: string) => string {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();

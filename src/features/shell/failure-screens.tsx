@@ -1,27 +1,12 @@
 import AlertCircleIcon from "@hugeicons/core-free-icons/AlertCircleIcon";
 import FileNotFoundIcon from "@hugeicons/core-free-icons/FileNotFoundIcon";
-import { router, useSegments, type ErrorBoundaryProps } from "expo-router";
-import { useEffect, type ComponentProps, type ReactElement } from "react";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
 
 import { useTranslation } from "@/i18n";
-import { useAdapters, useSyncClient } from "@/state/app-state-provider";
-import { EmptyState } from "@/ui/empty-state";
-import { Screen } from "@/ui/screen";
-import { ScreenBody } from "@/ui/screen-body";
+import { useSyncClient } from "@/state/app-state-provider";
 
-import { PreferencesProvider } from "./preferences-provider";
-
-type MessageProps = ComponentProps<typeof EmptyState>;
-
-function MessageScreen(props: MessageProps): ReactElement {
-  return (
-    <Screen>
-      <ScreenBody>
-        <EmptyState {...props} />
-      </ScreenBody>
-    </Screen>
-  );
-}
+import { MessageScreen } from "./message-screen";
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,47 +31,5 @@ export function StorageFailureScreen(): ReactElement {
       message={t("shell.storageFailure.message")}
       action={{ label: t("common.retry"), onPress: () => void client.requestSync("manual") }}
     />
-  );
-}
-
-function CrashMessage({
-  error,
-  action,
-}: { error: Error } & Pick<MessageProps, "action">): ReactElement {
-  const { t } = useTranslation();
-  const { crashReporter } = useAdapters();
-  useEffect(() => crashReporter.reportError(error), [crashReporter, error]);
-  return (
-    <MessageScreen
-      icon={AlertCircleIcon}
-      tone="danger"
-      title={t("shell.crash.title")}
-      message={t("shell.crash.message")}
-      action={action}
-    />
-  );
-}
-
-/** Replaces only the screen that threw, so the tabs and the screens under it keep working. */
-export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
-  const [firstSegment] = useSegments();
-  const isTopLevel = firstSegment === "(tabs)" || firstSegment === "connect";
-  const action = isTopLevel
-    ? { label: t("common.retry"), onPress: () => void retry() }
-    : { label: t("shell.backToInbox"), onPress: () => router.dismissTo("/") };
-  return <CrashMessage error={error} action={action} />;
-}
-
-/** Replaces the root layout, so it provides the theme itself. */
-export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <PreferencesProvider>
-      <CrashMessage
-        error={error}
-        action={{ label: t("common.retry"), onPress: () => void retry() }}
-      />
-    </PreferencesProvider>
   );
 }

@@ -5,7 +5,7 @@ import { useAppSelector } from "@/state/app-state-provider";
 import { selectAccount } from "@/sync/session/account-slice";
 import { useIsMotionReduced } from "@/ui/use-is-motion-reduced";
 
-import { ScreenErrorBoundary } from "./failure-screens";
+import { ScreenErrorBoundary } from "./error-boundaries";
 import { SessionEffects } from "./session-effects";
 
 /** From iOS 26 a swipe anywhere goes back, which would compete with panning and selecting. */

@@ -11,7 +11,7 @@ import { PdfContent } from "./content/pdf-content";
 import { TextContent } from "./content/text-content";
 import { DownloadGate } from "./download-gate";
 import { FormalizedContent } from "./formalized/formalized-content";
-import { DocumentNotFound } from "./route-document";
+import { DocumentNotFound } from "./missing-document";
 
 function StoredContent({ version }: { version: LocalVersion }): ReactElement {
   const kind = getContentKind(version);

@@ -14,6 +14,6 @@ export function useEditContent(document: LocalDocument): {
   return {
     isAvailable: canEditContent(document),
     startEditing: () =>
-      router.push({ pathname: "/document/[id]/edit", params: { id: document.id } }),
+      router.navigate({ pathname: "/document/[id]/edit", params: { id: document.id } }),
   };
 }

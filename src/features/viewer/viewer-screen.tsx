@@ -16,9 +16,10 @@ import { IconButton } from "@/ui/icon-button";
 import { Screen } from "@/ui/screen";
 
 import { DocumentPreview } from "./document-preview";
-import { MissingDocumentScreen, useStoredDocument } from "./route-document";
+import { MissingDocumentScreen } from "./missing-document";
 import { useEditContent } from "./use-edit-content";
 import { useOpenExternally } from "./use-open-externally";
+import { useStoredDocument } from "./use-stored-document";
 
 type ViewerOptions = {
   versionId?: string;
@@ -30,7 +31,7 @@ type ViewerProps = ViewerOptions & { document: LocalDocument; latestVersion: Loc
 
 function Viewer({ document, latestVersion, versionId, renderFooter }: ViewerProps): ReactElement {
   const { t } = useTranslation();
-  // A colleague's new version never replaces the text under the reader's eyes; their own edit does.
+  // A synced version never replaces the displayed one; a version saved on this device does.
   const [shownId, setShownId] = useState(versionId ?? latestVersion.id);
   const [knownLatestId, setKnownLatestId] = useState(latestVersion.id);
   if (knownLatestId !== latestVersion.id) {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { FieldChange } from "@/api/generated/types.gen";
 import { useFieldDescriber } from "@/features/card-fields/use-field-describer";
-import { useExclusiveTask } from "@/features/viewer/editing/use-exclusive-task";
+import { useExclusiveTask } from "@/features/files/use-exclusive-task";
 import { useTranslation } from "@/i18n";
 import { useSyncClient } from "@/state/app-state-provider";
 import { Button } from "@/ui/button";

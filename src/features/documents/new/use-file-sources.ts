@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { useState } from "react";
 
-import { useExclusiveTask } from "@/features/viewer/editing/use-exclusive-task";
+import { useExclusiveTask } from "@/features/files/use-exclusive-task";
 import { useTranslation } from "@/i18n";
 import type { Photo } from "@/platform/camera";
 import type { PickedFile } from "@/platform/file-picker";

@@ -1,7 +1,7 @@
 import { type RefObject, useRef, useState } from "react";
 
+import { useExclusiveTask } from "@/features/files/use-exclusive-task";
 import { useReportError } from "@/features/sync-status/use-show-error";
-import { useExclusiveTask } from "@/features/viewer/editing/use-exclusive-task";
 import { useTranslation } from "@/i18n";
 import type { Photo, PhotoViewHandle } from "@/platform/camera";
 

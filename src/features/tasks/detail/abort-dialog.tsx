@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useExclusiveTask } from "@/features/viewer/editing/use-exclusive-task";
+import { useExclusiveTask } from "@/features/files/use-exclusive-task";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 import type { LocalTask } from "@/sync/views/local-rows";

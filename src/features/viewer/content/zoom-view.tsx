@@ -8,8 +8,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-const MAX_SCALE = 6;
-const DOUBLE_TAP_SCALE = 2.5;
+import { DOUBLE_TAP_ZOOM, MAX_ZOOM } from "../zoom-limits";
 
 /** `x` and `y` move the content's centre away from the centre of the view. */
 type Transform = { scale: number; x: number; y: number };
@@ -29,7 +28,7 @@ export function ZoomView({ children }: { children: ReactNode }): ReactElement {
   function zoomAroundPoint(targetScale: number, pointX: number, pointY: number): Transform {
     "worklet";
     const current = transform.get();
-    const scale = clamp(targetScale, 1, MAX_SCALE);
+    const scale = clamp(targetScale, 1, MAX_ZOOM);
     const factor = scale / current.scale;
     const originX = pointX - size.get().width / 2;
     const originY = pointY - size.get().height / 2;
@@ -52,7 +51,7 @@ export function ZoomView({ children }: { children: ReactNode }): ReactElement {
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
-      const targetScale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+      const targetScale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_ZOOM;
       transform.set(withTiming(zoomAroundPoint(targetScale, x, y)));
     });
 

@@ -1,10 +1,10 @@
+import { DOUBLE_TAP_ZOOM, MAX_ZOOM } from "../zoom-limits";
+
 export type Point = { x: number; y: number };
 
 /** `zoom` is relative to the fit-to-width scale; `origin` is in client coordinates. */
 type ZoomListener = (zoom: number, origin: Point) => void;
 
-const MAX_ZOOM = 6;
-const DOUBLE_TAP_ZOOM = 2.5;
 const WHEEL_PIXELS_PER_DOUBLING = 100;
 
 function measurePinch({ touches }: TouchEvent): { distance: number; origin: Point } | null {

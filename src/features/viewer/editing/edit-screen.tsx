@@ -2,7 +2,8 @@ import { type ReactElement, useState } from "react";
 
 import { Screen } from "@/ui/screen";
 
-import { MissingDocumentScreen, useStoredDocument } from "../route-document";
+import { MissingDocumentScreen } from "../missing-document";
+import { useStoredDocument } from "../use-stored-document";
 import { EditSession } from "./edit-session";
 
 export function EditScreen({ documentId }: { documentId: string }): ReactElement {

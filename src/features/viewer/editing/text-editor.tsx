@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useLeaveGuard } from "@/features/drafts/use-leave-guard";
 import { useTranslation } from "@/i18n";
 import { sizes, spacing, textVariants } from "@/theme/tokens";
 import { Button } from "@/ui/button";
@@ -10,7 +11,6 @@ import { ScreenHeader } from "@/ui/headers";
 import { TextInput } from "@/ui/text-input";
 
 import { ErrorNotice, UnsavedChangesNotice } from "./editor-notices";
-import { LeaveGuard } from "./leave-guard";
 import { RichTextInput } from "./rich-text-input";
 import { type TextEditingOptions, useTextEditing } from "./use-text-editing";
 
@@ -25,6 +25,7 @@ export function TextEditor(props: TextEditorProps): ReactElement {
   const { t } = useTranslation();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const editing = useTextEditing(props);
+  const { leaveDialog } = useLeaveGuard(editing.isDraftUnstored && !editing.isSaving);
 
   const saveButton = (
     <Button
@@ -66,7 +67,7 @@ export function TextEditor(props: TextEditorProps): ReactElement {
           />
         )}
       </View>
-      <LeaveGuard isActive={editing.isDraftUnstored && !editing.isSaving} />
+      {leaveDialog}
     </KeyboardAvoidingView>
   );
 }

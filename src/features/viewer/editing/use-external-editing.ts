@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { getSafeFileName } from "@/features/files/safe-file-name";
+import { useExclusiveTask } from "@/features/files/use-exclusive-task";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 import { useStoredCollection } from "@/state/use-stored-value";
@@ -11,7 +12,6 @@ import { goBack } from "@/ui/go-back";
 import { useShowSnackbar } from "@/ui/snackbar";
 
 import { useChangedCopy } from "./use-changed-copy";
-import { useExclusiveTask } from "./use-exclusive-task";
 import { useSaveVersion } from "./use-save-version";
 import {
   getWorkingDirectory,

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 
+import { useExclusiveTask } from "@/features/files/use-exclusive-task";
 import { useTranslation } from "@/i18n";
 import type { LocalDocument } from "@/sync/views/local-rows";
 import { goBack } from "@/ui/go-back";
@@ -7,7 +8,6 @@ import { useShowSnackbar } from "@/ui/snackbar";
 
 import { MAX_TEXT_BYTES } from "../content-kind";
 import { type DraftStore, encodeDraft, type TextDraft } from "./text-draft";
-import { useExclusiveTask } from "./use-exclusive-task";
 import { useSaveVersion } from "./use-save-version";
 
 export type TextEditingOptions = {

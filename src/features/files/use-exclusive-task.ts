@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { useFileErrorMessage } from "@/features/files/use-file-error-message";
+import { useFileErrorMessage } from "./use-file-error-message";
 
 type ExclusiveTask = {
   /** Ignores the call while another task runs, so a double tap cannot save twice. */

@@ -4,18 +4,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "@/i18n";
 import { useAppSelector } from "@/state/app-state-provider";
 import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
-import type { LocalDocument } from "@/sync/views/local-rows";
-import { selectDocuments } from "@/sync/views/row-selectors";
 import { ScreenHeader } from "@/ui/headers";
 import { Screen } from "@/ui/screen";
 import { DetailSkeleton } from "@/ui/skeleton";
 
 import { ContentMessage } from "./content-states";
-
-export function useStoredDocument(documentId: string): LocalDocument | undefined {
-  const document = useAppSelector((state) => selectDocuments(state).get(documentId));
-  return document?.deleted ? undefined : document;
-}
 
 export function DocumentNotFound(): ReactElement {
   const { t } = useTranslation();
