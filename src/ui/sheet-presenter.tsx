@@ -6,7 +6,9 @@ import { useColors } from "@/theme/theme";
 import { useIsPresented } from "./use-is-presented";
 
 /** The root layout provides the `SheetWindow` adapter. */
-export const SheetWindowContext = createContext<ComponentType<SheetWindowProps> | null>(null);
+export const SheetWindowContext = createContext<{
+  SheetWindow: ComponentType<SheetWindowProps>;
+} | null>(null);
 
 export type SheetPresenterProps = {
   isOpen: boolean;
@@ -24,14 +26,14 @@ export function SheetPresenter({
   onDismissed,
   children,
 }: SheetPresenterProps & { children: ReactElement }): ReactElement | null {
-  const SheetWindow = use(SheetWindowContext);
+  const adapters = use(SheetWindowContext);
   const colors = useColors();
   const shouldPresent = useIsPresented(isOpen);
   const [{ phase, openingCount }, setState] = useState<{ phase: Phase; openingCount: number }>({
     phase: "dismissed",
     openingCount: 0,
   });
-  if (SheetWindow === null) throw new Error("Sheet requires a SheetWindowContext ancestor");
+  if (adapters === null) throw new Error("Sheet requires a SheetWindowContext ancestor");
 
   if (shouldPresent && phase !== "presented")
     setState({ phase: "presented", openingCount: openingCount + 1 });
@@ -46,7 +48,7 @@ export function SheetPresenter({
   }
 
   return (
-    <SheetWindow
+    <adapters.SheetWindow
       key={openingCount}
       isPresented={phase === "presented"}
       backgroundColor={colors.background}
@@ -54,6 +56,6 @@ export function SheetPresenter({
       onDismissed={finishDismissal}
     >
       {children}
-    </SheetWindow>
+    </adapters.SheetWindow>
   );
 }

@@ -18,7 +18,7 @@ function renderOpenSheet() {
     return <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} actions={actions} />;
   }
   render(
-    <SheetWindowContext value={SheetWindow}>
+    <SheetWindowContext value={{ SheetWindow }}>
       <Menu />
     </SheetWindowContext>,
   );

@@ -21,7 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 export function RootLayout(): ReactElement | null {
   const loadPhase = useAppSelector((state) => selectSyncStatus(state).loadPhase);
   const isReady = loadPhase !== "loading";
-  const { SheetWindow } = useAdapters();
+  const adapters = useAdapters();
   useSyncTriggers();
 
   useEffect(() => {
@@ -41,7 +41,7 @@ export function RootLayout(): ReactElement | null {
                   <StorageFailureScreen />
                 ) : (
                   <AppLockGate>
-                    <SheetWindowContext value={SheetWindow}>
+                    <SheetWindowContext value={adapters}>
                       <RootNavigator />
                     </SheetWindowContext>
                   </AppLockGate>

@@ -45,7 +45,7 @@ it.each([
   ["wifi", true],
   ["cellular", false],
 ])("answers isOnWifi on a %s network with %s", async (type, expected) => {
-  (NetInfo.fetch as jest.Mock).mockResolvedValue({ type });
+  jest.requireMock("@react-native-community/netinfo").fetch.mockResolvedValue({ type });
 
   expect(await createDeviceNetworkMonitor().isOnWifi()).toBe(expected);
 });

@@ -58,7 +58,7 @@ it.each([
   [true, "undetermined"],
   [false, "denied"],
 ])("reads a denied status with canAskAgain %s as %s", async (canAskAgain, expected) => {
-  (Notifications.getPermissionsAsync as jest.Mock).mockResolvedValue({
+  jest.requireMock("expo-notifications").getPermissionsAsync.mockResolvedValue({
     status: "denied",
     granted: false,
     canAskAgain,
