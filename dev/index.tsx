@@ -9,9 +9,11 @@ import { fontFamilies } from "@/theme/tokens";
 import { createPreviewAdapters } from "./adapters/preview-adapters";
 import { setOfflineSwitch } from "./adapters/preview-network";
 import { fakePushChannel } from "./adapters/preview-push-channel";
+import { keepCoveredScreenLayout } from "./covered-screens";
 import { mountOfflineSwitch } from "./offline-switch";
 
 mountOfflineSwitch();
+keepCoveredScreenLayout();
 
 const adapters = createPreviewAdapters();
 const client = createSyncClient(adapters);
