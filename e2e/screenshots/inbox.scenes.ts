@@ -25,6 +25,13 @@ defineScene("selection", { isMain: true }, async ({ page, t, language }) => {
   await page.getByRole("button", { name: t("inbox.selection.all") }).click();
 });
 
+defineScene("selection-reject", {}, async ({ page, t, language }) => {
+  await getInboxRow(page, REVIEW_SUBJECTS[language]).click({ delay: 900 });
+  await page.getByRole("button", { name: t("inbox.selection.all") }).click();
+  await page.getByRole("button", { name: t("assignments.actions.reject") }).click();
+  await page.getByLabel(t("assignments.comment.labels.rejected")).waitFor();
+});
+
 defineScene("sorting", {}, async ({ page, t }) => {
   await page.getByRole("button", { name: t("inbox.sort.title") }).click();
 });

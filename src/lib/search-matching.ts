@@ -19,8 +19,9 @@ const CHARACTER_WITH_MARKS = /\P{M}\p{M}*|\p{M}+/gu;
 /** Folds case, Unicode form, ё and dash variants, and removes invisible characters. */
 export function normalizeSearchText(text: string): string {
   // normalize() calls into the platform on Hermes, so text that it cannot change skips it.
-  const composedText = NORMALIZED_FORM_TEXT.test(text) ? text : text.normalize("NFKC");
-  return composedText
+  if (NORMALIZED_FORM_TEXT.test(text)) return text.toLowerCase().replace(/ё/g, "е");
+  return text
+    .normalize("NFKC")
     .toLowerCase()
     .replace(/ё/g, "е")
     .replace(/ς/g, "σ")
@@ -56,13 +57,15 @@ export function matchesSearchTerms(entry: SearchEntry, terms: SearchTerm[]): boo
   return terms.length > 0;
 }
 
-/** Returns the sorted, disjoint ranges of `text` that the terms match. */
-export function findHighlightRanges(
+/** `sourceRanges[i]` is the part of `text` that gave character `i` of the normalised text. */
+function normalizeWithSourceRanges(
   text: string,
-  terms: SearchTerm[],
-  field: keyof SearchEntry = "text",
-): HighlightRange[] {
-  const normalize = field === "number" ? normalizeSearchNumber : normalizeSearchText;
+  normalize: (text: string) => string,
+): { normalizedText: string; sourceRanges: HighlightRange[] } {
+  if (NORMALIZED_FORM_TEXT.test(text)) {
+    const sourceRanges = text.split("").map((_character, start) => ({ start, end: start + 1 }));
+    return { normalizedText: normalize(text), sourceRanges };
+  }
   const sourceRanges: HighlightRange[] = [];
   let normalizedText = "";
   for (const { 0: character, index: start } of text.matchAll(CHARACTER_WITH_MARKS)) {
@@ -71,7 +74,17 @@ export function findHighlightRanges(
       sourceRanges.push({ start, end: start + character.length });
     }
   }
+  return { normalizedText, sourceRanges };
+}
 
+/** Returns the sorted, disjoint ranges of `text` that the terms match. */
+export function findHighlightRanges(
+  text: string,
+  terms: SearchTerm[],
+  field: keyof SearchEntry = "text",
+): HighlightRange[] {
+  const normalize = field === "number" ? normalizeSearchNumber : normalizeSearchText;
+  const { normalizedText, sourceRanges } = normalizeWithSourceRanges(text, normalize);
   const ranges: HighlightRange[] = [];
   let matchEnd = 0;
   sourceRanges.forEach(({ start, end }, index) => {

@@ -1,7 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RowList } from "./row-list";
 
 type SearchResultsProps<Item> = FlashListProps<Item> & {
   /** The list returns to its top when this changes. */
@@ -18,13 +20,6 @@ export function SearchResults<Item>({
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [queryKey]);
   return (
-    <FlashList
-      ref={list}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
-      {...listProps}
-    />
+    <RowList ref={list} contentContainerStyle={{ flexGrow: 1, paddingBottom }} {...listProps} />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 
 import type { ColorName } from "@/theme/colors";
-import { useColors } from "@/theme/theme";
+import { createThemedStyles } from "@/theme/theme";
 import { fontFamilies, textVariants } from "@/theme/tokens";
 
 export type TextProps = NativeTextProps & {
@@ -23,15 +23,16 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const defaultWeight = variant === "heading" || variant === "title" ? "medium" : "regular";
   return (
     <NativeText
       maxFontSizeMultiplier={variant === "title" ? 1.5 : 2}
       {...textProps}
       style={[
-        textVariants[variant],
-        { color: colors[color], fontFamily: fontFamilies[weight ?? defaultWeight] },
+        styles[variant],
+        styles[weight ?? defaultWeight],
+        colorStyles[color],
         isTabular && styles.tabular,
         isCentered && styles.centered,
         style,
@@ -40,7 +41,14 @@ export function Text({
   );
 }
 
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 const styles = StyleSheet.create({
+  ...textVariants,
+  regular: { fontFamily: fontFamilies.regular },
+  medium: { fontFamily: fontFamilies.medium },
   tabular: { fontVariant: ["tabular-nums"] },
   centered: { textAlign: "center" },
 });

@@ -78,7 +78,7 @@ export function AssignmentView(props: AssignmentViewProps): ReactElement {
       <DecisionSheet
         isOpen={isSheetOpen && isDecidable}
         choice={choice}
-        assignment={assignment}
+        assignments={[assignment]}
         draft={draft}
         onClose={closeSheet}
         onDecided={onDecided}

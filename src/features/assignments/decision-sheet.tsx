@@ -15,7 +15,7 @@ export type SheetChoice = { result: "rejected" } | { result: "forwarded"; forwar
 type DecisionSheetProps = {
   isOpen: boolean;
   choice: SheetChoice;
-  assignment: Assignment;
+  assignments: readonly Assignment[];
   draft: CommentDraft;
   onClose: () => void;
   onDecided: () => void;
@@ -24,7 +24,7 @@ type DecisionSheetProps = {
 /** Takes the comment of a rejection or a forward, and confirms it. */
 export function DecisionSheet({
   choice,
-  assignment,
+  assignments,
   draft,
   onDecided,
   ...sheetProps
@@ -34,6 +34,7 @@ export function DecisionSheet({
   const submitDecisions = useSubmitDecisions();
   const [submitError, setSubmitError] = useState<string | null>(null);
   const isRejection = choice.result === "rejected";
+  const isSingle = assignments.length === 1;
 
   function closeSheet(): void {
     setSubmitError(null);
@@ -41,7 +42,9 @@ export function DecisionSheet({
   }
 
   async function confirmChoice(): Promise<void> {
-    const outcome = await submitDecisions([{ ...choice, assignment, comment: draft.value }]);
+    const outcome = await submitDecisions(
+      assignments.map((assignment) => ({ ...choice, assignment, comment: draft.value })),
+    );
     setSubmitError(outcome.error);
     if (!outcome.isStored) return;
     closeSheet();
@@ -54,10 +57,14 @@ export function DecisionSheet({
       onClose={closeSheet}
       title={
         isRejection
-          ? t("assignments.rejectTitle")
+          ? t(isSingle ? "assignments.rejectTitle" : "assignments.rejectSeveralTitle")
           : t("assignments.forwardTitle", { name: getName(choice.forwardedToId) })
       }
-      subtitle={assignment.subject}
+      subtitle={
+        isSingle
+          ? assignments[0]?.subject
+          : t("assignments.sharedComment", { total: assignments.length })
+      }
       footer={
         <>
           <Button variant="tonal" isExpanded label={t("common.cancel")} onPress={closeSheet} />

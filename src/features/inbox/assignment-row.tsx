@@ -20,7 +20,6 @@ import { Pressable } from "@/ui/pressable";
 import { RowContent } from "./row-content";
 import { isUnread, listRowLabelParts } from "./row-model";
 import { SwipeAction } from "./swipe-action";
-import { useQuickDecision } from "./use-quick-decision";
 
 type AssignmentRowProps = {
   assignment: Assignment;
@@ -29,17 +28,17 @@ type AssignmentRowProps = {
   /** Undefined outside selection mode. */
   isChecked: boolean | undefined;
   onOpen: (id: string) => void;
+  onDecide: (assignment: Assignment) => Promise<void>;
   onToggle: (id: string) => void;
 };
 
 function Row(props: AssignmentRowProps): ReactElement {
-  const { assignment, now, isHighlighted, isChecked, onOpen, onToggle } = props;
+  const { assignment, now, isHighlighted, isChecked, onOpen, onDecide, onToggle } = props;
   const { id } = assignment;
   const styles = useStyles();
   const { t } = useTranslation();
   const formatters = useFormatters();
   const [isDragging, setIsDragging] = useState(false);
-  const decideAssignment = useQuickDecision();
   const syncState = useAppSelector((state) => selectSyncState(state, "assignment", id));
   const syncLabel = useSyncStateLabel(syncState);
   const draft = useAppSelector((state) => selectCommentDraft(state, id)).trim();
@@ -58,7 +57,8 @@ function Row(props: AssignmentRowProps): ReactElement {
     <SwipeAction
       rowId={id}
       label={isSwipeable ? actionLabel : null}
-      onSwipe={() => decideAssignment(assignment)}
+      onSwipe={() => onDecide(assignment)}
+      isDragging={isDragging}
       onDragChange={setIsDragging}
     >
       <Pressable
@@ -72,7 +72,7 @@ function Row(props: AssignmentRowProps): ReactElement {
           ...(isDecidable ? [{ name: "select", label: t("inbox.row.select") }] : []),
         ]}
         onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          if (actionName === "decide") void decideAssignment(assignment);
+          if (actionName === "decide") void onDecide(assignment);
           if (actionName === "select") onToggle(id);
         }}
         onPress={() => (isCheckbox ? onToggle(id) : onOpen(id))}

@@ -8,10 +8,16 @@ import { selectSyncStatus } from "@/sync/engine/sync-status-slice";
 import { EmptyState } from "@/ui/empty-state";
 import { ListSkeleton } from "@/ui/skeleton";
 
-import type { InboxView } from "./use-inbox-view";
+import type { InboxFilter, InboxSearch } from "./inbox-rules";
 
-export function InboxEmptyState({ view }: { view: InboxView }): ReactElement {
-  const { filter, search, setSearch } = view;
+export type InboxEmptyStateProps = {
+  filter: InboxFilter;
+  search: InboxSearch | null;
+  onResetSearch: () => void;
+};
+
+export function InboxEmptyState(props: InboxEmptyStateProps): ReactElement {
+  const { filter, search, onResetSearch } = props;
   const { t } = useTranslation();
   const { loadPhase, downloadProgress } = useAppSelector(selectSyncStatus);
   if (loadPhase !== "loaded" || downloadProgress !== null) return <ListSkeleton rowCount={6} />;
@@ -22,7 +28,7 @@ export function InboxEmptyState({ view }: { view: InboxView }): ReactElement {
         tone="neutral"
         title={t("inbox.empty.noMatches")}
         message={t("inbox.empty.noMatchesHint")}
-        action={{ label: t("inbox.empty.reset"), onPress: () => setSearch(null) }}
+        action={{ label: t("inbox.empty.reset"), onPress: onResetSearch }}
       />
     );
   }

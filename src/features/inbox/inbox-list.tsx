@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
@@ -12,19 +12,22 @@ import { useAppSelector } from "@/state/app-state-provider";
 import { useNow } from "@/state/use-now";
 import { selectIsReplicaLoaded } from "@/sync/engine/sync-status-slice";
 import { ACTION_BAR_HEIGHT } from "@/ui/action-bar";
+import { RowList } from "@/ui/row-list";
 import { SectionHeader } from "@/ui/section";
 import { SlidingCell } from "@/ui/sliding-cell";
+import { useStableCallback } from "@/ui/use-stable-callback";
 
 import { AssignmentRow } from "./assignment-row";
-import { InboxEmptyState } from "./inbox-empty-state";
-import { groupAssignments, type GroupName } from "./inbox-rules";
+import { InboxEmptyState, type InboxEmptyStateProps } from "./inbox-empty-state";
+import { groupAssignments, type GroupName, type SortKey } from "./inbox-rules";
 import { OfflineReadiness } from "./offline-readiness";
-import type { InboxView } from "./use-inbox-view";
+import { useQuickDecision } from "./use-quick-decision";
 
 type ListItem = Assignment | { groupName: GroupName; count: number };
 
-type InboxListProps = {
-  view: InboxView;
+type InboxListProps = InboxEmptyStateProps & {
+  assignments: Assignment[];
+  sortKey: SortKey;
   highlightedId: string | null;
   /** Null outside selection mode. */
   checkedIds: ReadonlySet<string> | null;
@@ -32,18 +35,14 @@ type InboxListProps = {
   onToggle: (id: string) => void;
 };
 
-export function InboxList({
-  view,
-  highlightedId,
-  checkedIds,
-  onOpen,
-  onToggle,
-}: InboxListProps): ReactElement {
-  const { assignments, filter, sortKey, search } = view;
+export function InboxList(props: InboxListProps): ReactElement {
+  const { assignments, filter, sortKey, search, onResetSearch } = props;
+  const { highlightedId, checkedIds, onOpen, onToggle } = props;
   const { t } = useTranslation();
   const now = useNow();
   // Until then the table holds only the most urgent assignments, so a count would be too low.
   const isLoaded = useAppSelector(selectIsReplicaLoaded);
+  const decideAssignment = useStableCallback(useQuickDecision());
   const pullToRefresh = usePullToRefresh();
   const list = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(list);
@@ -51,25 +50,22 @@ export function InboxList({
 
   const items = useMemo((): ListItem[] => {
     if (filter === "done") return assignments;
-    return groupAssignments(assignments, now).flatMap((group) => [
-      { groupName: group.name, count: group.assignments.length },
-      ...group.assignments,
-    ]);
+    // concat copies thousands of rows several times faster than flatMap.
+    return groupAssignments(assignments, now).reduce<ListItem[]>(
+      (previousItems, { name, assignments: rows }) =>
+        previousItems.concat({ groupName: name, count: rows.length }, rows),
+      [],
+    );
   }, [assignments, filter, now]);
 
   return (
-    <FlashList
-      // A list that empties while hidden keeps the zero heights it measured, and draws no later row.
-      key={items.length === 0 ? "empty" : "rows"}
+    <RowList
       ref={list}
       {...pullToRefresh}
       data={items}
       CellRendererComponent={SlidingCell}
       keyExtractor={(item) => ("id" in item ? item.id : `/${item.groupName}`)}
       getItemType={(item) => ("id" in item ? "row" : "header")}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
@@ -78,7 +74,9 @@ export function InboxList({
           {filter === "active" && search === null && <OfflineReadiness />}
         </>
       }
-      ListEmptyComponent={<InboxEmptyState view={view} />}
+      ListEmptyComponent={
+        <InboxEmptyState filter={filter} search={search} onResetSearch={onResetSearch} />
+      }
       renderItem={({ item }) =>
         "id" in item ? (
           <AssignmentRow
@@ -87,6 +85,7 @@ export function InboxList({
             isHighlighted={item.id === highlightedId}
             isChecked={checkedIds?.has(item.id)}
             onOpen={onOpen}
+            onDecide={decideAssignment}
             onToggle={onToggle}
           />
         ) : (

@@ -23,6 +23,7 @@ type InboxPaneProps = {
 };
 
 export function InboxPane({ view, highlightedId, onOpen }: InboxPaneProps): ReactElement {
+  const { setSearch } = view;
   const { t } = useTranslation();
   const isLoaded = useAppSelector(selectIsReplicaLoaded);
   const selection = useSelection(view.assignments);
@@ -59,7 +60,11 @@ export function InboxPane({ view, highlightedId, onOpen }: InboxPaneProps): Reac
         onChange={view.setFilter}
       />
       <InboxList
-        view={view}
+        assignments={view.assignments}
+        filter={view.filter}
+        sortKey={view.sortKey}
+        search={view.search}
+        onResetSearch={() => setSearch(null)}
         highlightedId={highlightedId}
         checkedIds={selection.checkedIds}
         onOpen={onOpen}

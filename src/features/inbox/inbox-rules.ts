@@ -27,11 +27,17 @@ const NO_DEADLINE = "~";
 const searchEntries = new WeakMap<Assignment, SearchEntry>();
 
 function getSearchEntry(assignment: Assignment): SearchEntry {
+  const cachedEntry = searchEntries.get(assignment);
+  if (cachedEntry) return cachedEntry;
   const { subject, authorName, instruction } = assignment;
-  const entry =
-    searchEntries.get(assignment) ?? createSearchEntry([subject, authorName, instruction]);
+  const entry = createSearchEntry([subject, authorName, instruction]);
   searchEntries.set(assignment, entry);
   return entry;
+}
+
+/** Normalises the texts ahead of the first keystroke. */
+export function prepareSearchEntries(assignments: readonly Assignment[]): void {
+  for (const assignment of assignments) getSearchEntry(assignment);
 }
 
 export function searchAssignments(

@@ -10,6 +10,7 @@ import { useAdapters, useSyncClient } from "@/state/app-state-provider";
 import { EmptyState } from "@/ui/empty-state";
 import { ListDetailLayout } from "@/ui/list-detail-layout";
 import { useDetailPane } from "@/ui/use-detail-pane";
+import { useStableCallback } from "@/ui/use-stable-callback";
 
 import { InboxPane } from "./inbox-pane";
 import { EMPTY_SEARCH } from "./inbox-rules";
@@ -29,6 +30,7 @@ export function InboxScreen(): ReactElement {
     pathname: "/assignment/[id]",
     params: { id, ...search },
   }));
+  const openAssignment = useStableCallback((id: string) => openDetail({ id, isAutoOpened: false }));
 
   useEffect(() => client.onPullComplete(() => removeSentDrafts(client)), [client]);
   useEffect(() => client.onPullComplete(() => removeUnusedSnapshots(client)), [client]);
@@ -43,13 +45,7 @@ export function InboxScreen(): ReactElement {
 
   return (
     <ListDetailLayout
-      list={
-        <InboxPane
-          view={view}
-          highlightedId={target?.id ?? null}
-          onOpen={(id) => openDetail({ id, isAutoOpened: false })}
-        />
-      }
+      list={<InboxPane view={view} highlightedId={target?.id ?? null} onOpen={openAssignment} />}
       detail={
         target ? (
           <AssignmentDetail {...target} onDecided={leaveAssignment} />

@@ -53,21 +53,19 @@ export function RowContent({
           {draftText}
         </Text>
       )}
-      <View style={styles.marks}>
-        <InlineGroup>
-          <Badge label={t(`assignments.kinds.${kind}`)} />
-          <StatusBadge assignment={assignment} />
-          {attachmentRefs.length > 0 && (
-            <View style={styles.attachments}>
-              <Icon icon={Attachment02Icon} size={14} color="textSecondary" />
-              <Text variant="caption" color="textSecondary">
-                {attachmentRefs.length}
-              </Text>
-            </View>
-          )}
-          <SyncMark syncState={syncState} />
-        </InlineGroup>
-      </View>
+      <InlineGroup style={styles.marks}>
+        <Badge label={t(`assignments.kinds.${kind}`)} />
+        <StatusBadge assignment={assignment} />
+        {attachmentRefs.length > 0 && (
+          <View style={styles.attachments}>
+            <Icon icon={Attachment02Icon} size={14} color="textSecondary" />
+            <Text variant="caption" color="textSecondary">
+              {attachmentRefs.length}
+            </Text>
+          </View>
+        )}
+        <SyncMark syncState={syncState} />
+      </InlineGroup>
     </View>
   );
 }

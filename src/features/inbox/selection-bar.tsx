@@ -2,7 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Assignment } from "@/api/generated/types.gen";
-import { getPrimaryAction, listBoundDocumentIds } from "@/features/assignments/decision-rules";
+import {
+  getPrimaryAction,
+  isApprovalKind,
+  listBoundDocumentIds,
+} from "@/features/assignments/decision-rules";
 import { DocumentNotices } from "@/features/assignments/document-notices";
 import { PrimaryButton } from "@/features/assignments/primary-button";
 import { useShownDocuments } from "@/features/assignments/use-shown-documents";
@@ -12,6 +16,8 @@ import { createThemedStyles } from "@/theme/theme";
 import { spacing } from "@/theme/tokens";
 import { ACTION_BAR_HEIGHT } from "@/ui/action-bar";
 import { useIsSnackbarVisible, useShowSnackbar } from "@/ui/snackbar";
+
+import { RejectButton } from "./reject-button";
 
 const PRIMARY_ACTIONS = ["complete", "approve", "sign"] as const;
 
@@ -26,6 +32,7 @@ export function SelectionBar({ assignments }: { assignments: Assignment[] }): Re
     action,
     rows: assignments.filter(({ kind }) => getPrimaryAction(kind) === action),
   })).filter(({ rows }) => rows.length > 0);
+  const rejectableRows = assignments.filter(({ kind }) => isApprovalKind(kind));
 
   return (
     <View style={[styles.bar, isSnackbarVisible && styles.aboveSnackbar]}>
@@ -33,6 +40,7 @@ export function SelectionBar({ assignments }: { assignments: Assignment[] }): Re
         shownDocuments={shownDocuments}
         onOpenDocument={(refId) => openAttachment({ kind: "document", refId })}
       />
+      {rejectableRows.length > 0 && <RejectButton assignments={rejectableRows} />}
       {groups.map(({ action, rows }, index) => (
         <PrimaryButton
           key={action}

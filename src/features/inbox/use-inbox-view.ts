@@ -1,21 +1,12 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import type { Assignment } from "@/api/generated/types.gen";
 import { useReportError } from "@/features/sync-status/use-show-error";
-import { useAppSelector } from "@/state/app-state-provider";
 import { useStoredValue } from "@/state/use-stored-value";
-import { selectAssignments } from "@/sync/views/row-selectors";
 
-import {
-  EMPTY_SEARCH,
-  type InboxFilter,
-  type InboxSearch,
-  searchAssignments,
-  sortAssignments,
-  type SortKey,
-  splitByFilter,
-} from "./inbox-rules";
+import { type InboxFilter, type InboxSearch, sortAssignments, type SortKey } from "./inbox-rules";
 import { activeSortKeyValue } from "./inbox-settings";
+import { useInboxRows } from "./use-inbox-rows";
 
 export type InboxView = {
   filter: InboxFilter;
@@ -32,21 +23,19 @@ export type InboxView = {
 
 export function useInboxView(): InboxView {
   const reportError = useReportError();
-  const table = useAppSelector(selectAssignments);
   const [filter, setFilter] = useState<InboxFilter>("active");
   const [search, setSearch] = useState<InboxSearch | null>(null);
   const [activeSortKey, setActiveSortKey] = useStoredValue(activeSortKeyValue);
   const [doneSortKey, setDoneSortKey] = useState<SortKey>("completedAt");
   const sortKey = filter === "done" ? doneSortKey : activeSortKey;
 
-  const deferredSearch = useDeferredValue(search ?? EMPTY_SEARCH);
-  const assignmentsByFilter = useMemo(
-    () => splitByFilter(searchAssignments(table.values(), deferredSearch)),
-    [table, deferredSearch],
-  );
+  const assignmentsByFilter = useInboxRows(activeSortKey, search);
   const assignments = useMemo(
-    () => sortAssignments(assignmentsByFilter[filter], sortKey),
-    [assignmentsByFilter, filter, sortKey],
+    () =>
+      filter === "done"
+        ? sortAssignments(assignmentsByFilter.done, doneSortKey)
+        : assignmentsByFilter[filter],
+    [assignmentsByFilter, filter, doneSortKey],
   );
 
   /** Only completed assignments have a completion date, so that order opens Done. */

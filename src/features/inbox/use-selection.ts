@@ -23,7 +23,8 @@ export function useSelection(listedAssignments: readonly Assignment[]): Selectio
 
   const isDecidable = ({ id, state }: Assignment): boolean =>
     state !== "completed" && selectSyncState(store.getState(), "assignment", id) !== "failed";
-  const assignments = listedAssignments.filter((row) => ids.has(row.id) && isDecidable(row));
+  const assignments =
+    ids.size === 0 ? [] : listedAssignments.filter((row) => ids.has(row.id) && isDecidable(row));
   if (assignments.length < ids.size) setIds(new Set(assignments.map(({ id }) => id)));
   const isSelecting = assignments.length > 0;
 

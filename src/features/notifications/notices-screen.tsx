@@ -1,6 +1,5 @@
 import Notification01Icon from "@hugeicons/core-free-icons/Notification01Icon";
 import TickDouble02Icon from "@hugeicons/core-free-icons/TickDouble02Icon";
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -20,6 +19,7 @@ import { Divider } from "@/ui/divider";
 import { EmptyState } from "@/ui/empty-state";
 import { ScreenHeader } from "@/ui/headers";
 import { IconButton } from "@/ui/icon-button";
+import { RowList } from "@/ui/row-list";
 import { Screen } from "@/ui/screen";
 import { ListSkeleton } from "@/ui/skeleton";
 
@@ -68,14 +68,13 @@ export function NoticesScreen(): ReactElement {
         actions={unreadNotices.length > 0 && markAllButton}
       />
       <SyncBanner />
-      <FlashList
+      <RowList
         data={notices}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <NoticeRow notice={item} now={now} onPress={openNotice} />}
         ItemSeparatorComponent={RowDivider}
         ListEmptyComponent={isLoaded ? emptyState : <ListSkeleton />}
         contentContainerStyle={[styles.content, { paddingBottom }]}
-        maintainVisibleContentPosition={{ disabled: true }}
         {...pullToRefresh}
       />
     </Screen>

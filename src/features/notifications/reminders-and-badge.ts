@@ -3,7 +3,7 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import type { Assignment } from "@/api/generated/types.gen";
 import { i18n } from "@/i18n";
 import type { LocalNotification } from "@/platform/notifier";
-import { selectAssignments } from "@/sync/views/row-selectors";
+import { selectOpenAssignments } from "@/sync/files/file-selectors";
 
 import { type NotificationSettings, notificationSettingsValue } from "./notification-settings";
 import type { NotificationTarget } from "./notification-target";
@@ -19,9 +19,7 @@ export async function updateRemindersAndBadge({ client, adapters }: AlertContext
   await client.load();
   if ((await notifier.getPermission()) !== "granted") return;
   const scheduledIds = await notifier.listScheduledIds();
-  const openAssignments = [...selectAssignments(client.store.getState()).values()].filter(
-    ({ state }) => state !== "completed",
-  );
+  const openAssignments = selectOpenAssignments(client.store.getState());
   const { reminder } = client.storedValues.getValue(notificationSettingsValue);
   const reminders = buildReminders(openAssignments, reminder, clock.getTimeMs());
 
@@ -42,15 +40,19 @@ function buildReminders(
   nowMs: number,
 ): LocalNotification[] {
   if (reminder === "off") return [];
+  const leadTimeMs = LEAD_TIMES_MS[reminder];
+  // ISO strings in UTC sort in time order, so only the deadlines that get a reminder are parsed.
+  const minDeadline = new Date(nowMs + leadTimeMs).toISOString();
   return assignments
-    .flatMap(({ id, subject, deadline }) =>
-      deadline === null
-        ? []
-        : { id, subject, timeMs: Date.parse(deadline) - LEAD_TIMES_MS[reminder] },
-    )
-    .filter(({ timeMs }) => timeMs > nowMs)
-    .sort((first, second) => first.timeMs - second.timeMs)
+    .map(({ id, subject, deadline }) => ({ id, subject, deadline: deadline ?? "" }))
+    .filter(({ deadline }) => deadline > minDeadline)
+    .sort((first, second) => (first.deadline < second.deadline ? -1 : 1))
     .slice(0, MAX_REMINDER_COUNT)
+    .map(({ id, subject, deadline }) => ({
+      id,
+      subject,
+      timeMs: Date.parse(deadline) - leadTimeMs,
+    }))
     .map(({ id, subject, timeMs }) => ({
       // A change of time or language changes the id, which replaces the scheduled notification.
       id: `reminder/${id}/${timeMs}/${i18n.language}`,

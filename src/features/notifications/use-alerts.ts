@@ -1,18 +1,18 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useEffect } from "react";
-import { AppState } from "react-native";
+import { useDeferredValue, useEffect } from "react";
 
+import { openTab } from "@/features/sync-status/open-tab";
 import { useTranslation } from "@/i18n";
 import { useAdapters, useAppSelector, useSyncClient } from "@/state/app-state-provider";
 import { selectAssignments } from "@/sync/views/row-selectors";
 
-import { createPushHandler } from "./handle-push-message";
 import { notificationSettingsValue } from "./notification-settings";
 import { getTargetHref, notificationTargetSchema } from "./notification-target";
 import { postNewAlerts } from "./post-alerts";
 import { updateRemindersAndBadge } from "./reminders-and-badge";
 import { PERMISSION_QUERY_KEY } from "./use-notification-permission";
+import { usePushChannel } from "./use-push-channel";
 
 /** Runs the alerts of a signed-in user while the app has its screens mounted. */
 export function useAlerts(): void {
@@ -20,36 +20,6 @@ export function useAlerts(): void {
   useSystemRegistration();
   useRemindersAndBadge();
   useNotificationTaps();
-}
-
-function usePushChannel(): void {
-  const adapters = useAdapters();
-  const client = useSyncClient();
-  const hasSession = useAppSelector((state) => state.syncStatus.problem !== "sessionExpired");
-
-  useEffect(() => {
-    if (!hasSession) return undefined;
-    const channel = adapters.createPushChannel(client.readConnection);
-    const handleMessage = createPushHandler({ client, adapters });
-    const removeHandler = channel.onMessage(
-      (message) => void handleMessage(message).catch(adapters.crashReporter.reportError),
-    );
-    // A socket does not survive suspension or a change of network, and may not report that.
-    const removeNetworkListener = adapters.network.addChangeListener(
-      ({ isConnected }) => isConnected && channel.register(),
-    );
-    const subscription = AppState.addEventListener(
-      "change",
-      (appState) => appState === "active" && channel.register(),
-    );
-    channel.register();
-    return () => {
-      subscription.remove();
-      removeNetworkListener();
-      removeHandler();
-      channel.unregister();
-    };
-  }, [adapters, client, hasSession]);
 }
 
 function useSystemRegistration(): void {
@@ -88,7 +58,8 @@ function useSystemRegistration(): void {
 function useRemindersAndBadge(): void {
   const adapters = useAdapters();
   const client = useSyncClient();
-  const assignments = useAppSelector(selectAssignments);
+  // Deferred, so that a decision reaches the screen before the reminders are compared.
+  const assignments = useDeferredValue(useAppSelector(selectAssignments));
   const settings = useAppSelector(notificationSettingsValue.selectValue);
 
   useEffect(() => {
@@ -103,7 +74,9 @@ function useNotificationTaps(): void {
     () =>
       notifier.addTapListener((data) => {
         const target = notificationTargetSchema.safeParse(data);
-        if (target.success) router.navigate(getTargetHref(target.data));
+        if (!target.success) return;
+        if (target.data.screen === "inbox") openTab("/");
+        else router.navigate(getTargetHref(target.data));
       }),
     [notifier],
   );

@@ -1,6 +1,6 @@
 import UserGroupIcon from "@hugeicons/core-free-icons/UserGroupIcon";
 import { createSelector } from "@reduxjs/toolkit";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { useTranslation } from "@/i18n";
 import { parseSearchQuery } from "@/lib/search-matching";
@@ -38,14 +38,13 @@ export function EmployeeList({
   // The order is fixed when the list opens, so that a row does not move when it is ticked.
   const [firstIds] = useState(() => [...(selectedIds ?? []), ...recentIds]);
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
 
-  const terms = parseSearchQuery(deferredQuery);
+  const terms = parseSearchQuery(query);
   const { recent, others } = searchEmployees(index, { terms, recentIds: firstIds, excludedIds });
   const hasHeaders = terms.length === 0 && recent.length > 0 && others.length > 0;
   const items = hasHeaders
     ? [t("people.recent"), ...recent, t("people.everyone"), ...others]
-    : [...recent, ...others];
+    : recent.concat(others);
 
   function chooseEmployee(id: string): void {
     if (!selectedIds?.includes(id)) addRecentId(id);
@@ -56,7 +55,7 @@ export function EmployeeList({
     <>
       <SearchBar label={t("people.search")} value={query} onChangeText={setQuery} />
       <SearchResults
-        queryKey={deferredQuery}
+        queryKey={query}
         data={items}
         keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
         getItemType={(item) => typeof item}

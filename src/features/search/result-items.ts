@@ -41,6 +41,12 @@ function buildSection<Row>(
   return [header, ...rows.map(buildItem), ...(hasMore ? [{ kind: "more", section } as const] : [])];
 }
 
+/** Builds the largest indexes, so that the first keystroke does not wait for them. */
+export function prepareIndexes({ documents, tasks, employees }: SearchTables): void {
+  getDocumentIndex(documents, employees);
+  getTaskIndex(tasks, employees);
+}
+
 export function listCachedItems(
   { documents, tasks, directories, employees }: SearchTables,
   terms: SearchTerm[],

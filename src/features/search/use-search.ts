@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { shallowEqual } from "react-redux";
 
 import { selectDirectories } from "@/features/directory/directory-search";
@@ -16,6 +16,7 @@ import {
   type CachedSection,
   listCachedItems,
   listGatewayItems,
+  prepareIndexes,
   type ResultItem,
   type SearchTables,
 } from "./result-items";
@@ -50,6 +51,11 @@ export function useSearch(): Search {
     selectSearchTables,
     (previous, next) => !isFocused || shallowEqual(previous, next),
   );
+  // Deferred, so that the tab is drawn before its indexes are built.
+  const tablesToIndex = useDeferredValue<SearchTables | null>(tables, null);
+  useEffect(() => {
+    if (tablesToIndex) prepareIndexes(tablesToIndex);
+  }, [tablesToIndex]);
   const terms = useMemo(() => parseSearchQuery(query), [query]);
   const gatewaySearch = useGatewaySearch(terms.length === 0 ? "" : query.trim());
   const cachedItems = useMemo(

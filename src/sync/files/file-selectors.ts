@@ -2,7 +2,11 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
 import type { RootState } from "../store";
 import type { LocalVersion } from "../views/local-rows";
-import { selectAssignments, selectDocuments } from "../views/row-selectors";
+import {
+  selectAssignments,
+  selectConfirmedAssignments,
+  selectDocuments,
+} from "../views/row-selectors";
 import { type DownloadFailure, selectFileSizes, selectIsFileStored } from "./files-slice";
 import { listAttachedDocumentIds, listLatestFiles, listVersionFiles } from "./version-files";
 
@@ -43,19 +47,31 @@ export const selectOpenAssignments = createSelector(
   KEEP_LAST_RESULT,
 );
 
-/** An open assignment is ready when the latest version of each attached document is stored. */
-export const selectOfflineReadiness = createSelector(
-  [selectOpenAssignments, selectDocuments, selectFileSizes],
+/** The assignments whose attached documents all have their latest version stored. */
+const selectReadyAssignmentIds = createSelector(
+  [selectConfirmedAssignments, selectDocuments, selectFileSizes],
   (assignments, documents, sizesByHash) => {
     function isDocumentStored(documentId: string): boolean {
       const document = documents.get(documentId);
       if (!document) return false;
       return listLatestFiles(document).every((file) => file.hashSha256 in sizesByHash);
     }
-    const readyAssignments = assignments.filter((assignment) =>
-      listAttachedDocumentIds(assignment).every(isDocumentStored),
+    const readyAssignments = [...assignments.values()].filter(
+      (assignment) =>
+        assignment.state !== "completed" &&
+        listAttachedDocumentIds(assignment).every(isDocumentStored),
     );
-    return { readyCount: readyAssignments.length, openCount: assignments.length };
+    return new Set(readyAssignments.map(({ id }) => id));
   },
+  KEEP_LAST_RESULT,
+);
+
+/** A decision only counts again: it changes no attachment. */
+export const selectOfflineReadiness = createSelector(
+  [selectOpenAssignments, selectReadyAssignmentIds],
+  (assignments, readyIds) => ({
+    readyCount: assignments.filter(({ id }) => readyIds.has(id)).length,
+    openCount: assignments.length,
+  }),
   KEEP_LAST_RESULT,
 );

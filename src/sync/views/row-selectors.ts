@@ -67,7 +67,7 @@ function applyItems<Row>(
 }
 
 const selectUserId = (state: RootState): string => state.account?.id ?? "";
-const selectConfirmedAssignments = (state: RootState): Table<"assignments"> =>
+export const selectConfirmedAssignments = (state: RootState): Table<"assignments"> =>
   state.replica.assignments;
 
 export const selectEmployees = (state: RootState): Table<"employees"> => state.replica.employees;

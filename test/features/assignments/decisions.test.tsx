@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Assignment } from "@/api/generated";
 
-import { buildAssignment, FAKE_COLLEAGUE } from "../../../dev/fake-gateway/row-builders";
+import { buildAssignment, buildTask, FAKE_COLLEAGUE } from "../../../dev/fake-gateway/row-builders";
 import { renderApp } from "../../support/render-app";
 import { pressButton } from "../../support/screen-actions";
 import { listDecisions } from "../inbox/inbox-actions";
@@ -136,4 +136,16 @@ it("removes the draft once the gateway has the comment", async () => {
 
   const listKeys = () => [...app.adapters.storage.values.keys()].join();
   await waitFor(() => expect(listKeys()).not.toContain("commentDrafts"));
+});
+
+it("opens the editor under the assignment's task on Create subtask", async () => {
+  const task = buildTask({ subject: "Plan the year" });
+  const assignments = [buildAssignment({ id: "budget", taskId: task.id })];
+  const app = await renderApp({ rows: { assignments, tasks: [task] }, path: PATH });
+  await pressButton("More actions");
+
+  await pressButton("Create subtask");
+
+  await waitFor(() => expect(app.getPathname()).toBe("/task/new"));
+  expect(await screen.findByText("Plan the year")).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { buildAssignment } from "../../../dev/fake-gateway/row-builders";
 import { createFakeAdapters } from "../../fakes/fake-adapters";
@@ -78,4 +79,15 @@ it("offers to clear a search that matches nothing", async () => {
   await pressButton("Clear search");
 
   expect(await findRow("Budget")).toBeOnTheScreen();
+});
+
+it("fetches new assignments on pull to refresh", async () => {
+  const app = await renderApp({ rows: { assignments } });
+  await findRow("Budget");
+  await app.syncNow();
+  app.gateway.store.upsertRows({ assignments: [buildAssignment({ subject: "Invoice" })] });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+
+  expect(await findRow("Invoice")).toBeOnTheScreen();
 });

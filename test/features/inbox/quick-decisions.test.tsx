@@ -89,3 +89,29 @@ it("renders no other row again after a decision", async () => {
   await waitFor(() => expect(queryRow("Lease")).toBeNull());
   expect(renderSpy.mock.calls.filter(([{ id }]) => id !== "lease")).toEqual([]);
 });
+
+it("rejects the selected approvals with one comment", async () => {
+  const contract = buildAssignment({ id: "contract", subject: "Contract", kind: "sign" });
+  const app = await renderApp({ rows: { ...rows, assignments: [...assignments, contract] } });
+  fireEvent(await findRow("Lease"), "longPress");
+  await pressButton("Select all");
+  await pressButton("Reject 2");
+  fireEvent.changeText(await screen.findByLabelText("Reason for rejection"), "Over the limit");
+
+  await pressButton("Reject with this comment");
+
+  await screen.findByText("Selected: 2");
+  const payload = { result: "rejected", comment: "Over the limit" };
+  expect(listDecisions(app)).toMatchObject([{ payload }, { payload }]);
+});
+
+it("does not reject a selection without a comment", async () => {
+  const app = await renderApp({ rows });
+  fireEvent(await findRow("Budget"), "longPress");
+  await pressButton("Reject 1");
+
+  await pressButton("Reject with this comment");
+
+  expect(await screen.findByText("Add a comment to reject")).toBeOnTheScreen();
+  expect(listDecisions(app)).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
@@ -9,6 +9,7 @@ import { useTranslation } from "@/i18n";
 import { useAppSelector } from "@/state/app-state-provider";
 import { Divider } from "@/ui/divider";
 import { FLOATING_BUTTON_CLEARANCE } from "@/ui/floating-button";
+import { RowList } from "@/ui/row-list";
 import { SectionHeader } from "@/ui/section";
 
 import { DocumentRow } from "../document-row";
@@ -38,13 +39,12 @@ export function DocumentList(props: DocumentListProps): ReactElement {
   useEffect(() => list.current?.scrollToTop({ animated: false }), [filter]);
 
   return (
-    <FlashList
+    <RowList
       ref={list}
       {...pullToRefresh}
       data={items}
       keyExtractor={(item) => ("id" in item ? item.id : `/${item.groupName}`)}
       getItemType={(item) => ("id" in item ? "row" : "header")}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>

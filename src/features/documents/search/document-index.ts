@@ -69,7 +69,7 @@ function updateIndex(
 
 let latestIndex: DocumentIndex | undefined;
 
-/** Brings the index up to date on the first query after either table has changed. */
+/** Brings the index up to date on the first call after either table has changed. */
 export const getDocumentIndex = lruMemoize((documents: Documents, employees: Employees) => {
   latestIndex = updateIndex(latestIndex?.base, documents, employees);
   return latestIndex;

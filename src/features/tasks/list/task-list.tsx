@@ -1,6 +1,6 @@
 import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
 import Task01Icon from "@hugeicons/core-free-icons/Task01Icon";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
@@ -10,6 +10,7 @@ import { usePullToRefresh } from "@/features/sync-status/use-pull-to-refresh";
 import { useTranslation } from "@/i18n";
 import { EmptyState } from "@/ui/empty-state";
 import { FLOATING_BUTTON_CLEARANCE } from "@/ui/floating-button";
+import { RowList } from "@/ui/row-list";
 
 import { isDraft, type TaskEntry, type TaskFilter } from "./task-filters";
 import { DraftRow, TaskRow } from "./task-rows";
@@ -33,15 +34,12 @@ export function TaskList(props: TaskListProps): ReactElement {
   const emptyReason = query.trim() === "" ? filter : "search";
 
   return (
-    <FlashList
+    <RowList
       ref={list}
       {...pullToRefresh}
       data={entries}
       keyExtractor={({ id }) => id}
       getItemType={(entry) => (isDraft(entry) ? "draft" : "task")}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={<SyncBanner />}
       ListEmptyComponent={

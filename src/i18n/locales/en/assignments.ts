@@ -30,6 +30,8 @@ export const assignments = {
   },
   confirm: { rejected: "Reject with this comment", forwarded: "Forward with this comment" },
   rejectTitle: "Reject the assignment",
+  rejectSeveralTitle: "Reject the assignments",
+  sharedComment: "Selected: {{total}}. Each gets this comment.",
   forwardPickerTitle: "Forward to",
   forwardTitle: "Forward to {{name}}",
   documentChanged: "“{{name}}” has changed since you saw it. Review it before you decide.",

@@ -41,6 +41,8 @@ export const assignments: Translation<typeof english> = {
     forwarded: "Переадресовать с этим комментарием",
   },
   rejectTitle: "Отклонить задание",
+  rejectSeveralTitle: "Отклонить задания",
+  sharedComment: "Выбрано: {{total}}. Комментарий будет общим.",
   forwardPickerTitle: "Кому переадресовать",
   forwardTitle: "Переадресовать: {{name}}",
   documentChanged: "Документ «{{name}}» изменился. Посмотрите его ещё раз перед решением.",
