@@ -14,6 +14,7 @@ export function isReadOnly(document: Pick<DocumentRow, "isFormalized" | "status"
 const IS_EDITOR = sql`(${documentSubscriptions.documentId}, ${documentSubscriptions.employeeId})
   in (select document_id, employee_id from editors where is_delegated)`;
 
+/** `documentIds` is repeated in the recursion, or the planner would read every attachment. */
 const toggleEditors = defineSqlStatement<{ id: string; employeeId: string }>(
   "toggle_editors",
   sql`
@@ -26,6 +27,7 @@ const toggleEditors = defineSqlStatement<{ id: string; employeeId: string }>(
       join ${tasks} on ${tasks.id} = ${taskAttachments.taskId}
       join ${assignments} on ${assignments.taskId} = ${tasks.id}
       where ${tasks.authorId} = editors.employee_id
+        and ${isAnyOf(taskAttachments.refId, sql.placeholder("documentIds"))}
         and ${and(eq(taskAttachments.kind, "document"), ne(assignments.state, "completed"))}
     )
     update ${documentSubscriptions} set is_editor = not is_editor
