@@ -95,9 +95,11 @@ defineScene("empty", { isSignedOut: true }, async ({ page, t, gateway, signIn })
 
 defineScene("unsaved-fields", { path: "/documents" }, async ({ page, t, language }) => {
   const { id, amount } = SAMPLES[language];
-  await page.goto(`/document/${id}/fields`);
-  await page.getByLabel(amount).fill("5100000");
   await page.goto(`/document/${id}`);
+  await pressButton(page, t("common.moreActions"));
+  await pressButton(page, t("documents.card.editFields"));
+  await page.getByRole("textbox", { name: amount }).fill("5100000");
+  await pressButton(page, t("common.close"));
   await page.getByText(t("documents.card.unsavedFields")).waitFor();
 });
 

@@ -51,7 +51,10 @@ defineScene("unsent-file", { path: "/profile" }, async ({ page, t, language }) =
     title: TEXTS[language].subject,
   }));
   await page.evaluate((items) => paraph.client.outbox.enqueueActions(items), actions);
-  await page.getByRole("button", { name: t("profile.saveCopy") }).waitFor();
+  await page
+    .getByRole("button", { name: t("profile.saveCopy") })
+    .nth(1)
+    .waitFor();
 });
 
 defineScene("discard", { path: "/profile" }, async (context) => {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { FailedItem } from "@/features/sync-status/failed-item";
 import { getItemTitle } from "@/features/sync-status/item-title";
 import { useTranslation } from "@/i18n";
+import { useAppSelector } from "@/state/app-state-provider";
 import { getItemFile, isFailedItem, type OutboxItem } from "@/sync/outbox/outbox-item";
 import { spacing } from "@/theme/tokens";
 import { Icon } from "@/ui/icon";
@@ -13,7 +14,7 @@ import { Text } from "@/ui/text";
 
 import { getReviewHref } from "./review-href";
 import { ShareFileButton } from "./share-file-button";
-import { WaitReason } from "./wait-reason";
+import { selectIsHeldByFailure, WaitReason } from "./wait-reason";
 
 function FailedRow({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
@@ -31,9 +32,13 @@ function FailedRow({ item }: { item: OutboxItem }): ReactElement {
 
 export function QueueRow({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
+  // A held version is newer than the failed one, and Discard removes both.
+  const heldFile = useAppSelector((state) => selectIsHeldByFailure(state, item))
+    ? getItemFile(item)
+    : null;
   if (isFailedItem(item)) return <FailedRow item={item} />;
   return (
-    <View accessible style={styles.row}>
+    <View accessible={heldFile === null} style={styles.row}>
       <Icon icon={CloudUploadIcon} size={20} color="textSecondary" />
       <View style={styles.texts}>
         <Text variant="small" numberOfLines={3}>
@@ -42,6 +47,7 @@ export function QueueRow({ item }: { item: OutboxItem }): ReactElement {
         <Text variant="caption" color="textSecondary">
           <WaitReason item={item} />
         </Text>
+        {heldFile && <ShareFileButton file={heldFile} />}
       </View>
     </View>
   );

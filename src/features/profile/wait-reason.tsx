@@ -12,7 +12,7 @@ import type { RootState } from "@/sync/store";
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 
-function selectIsHeldByFailure(state: RootState, item: OutboxItem): boolean {
+export function selectIsHeldByFailure(state: RootState, item: OutboxItem): boolean {
   const { linkedKeys } = getItemLinks(item);
   return selectFailedItems(state).some(
     (failedItem) =>

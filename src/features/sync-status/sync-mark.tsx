@@ -19,7 +19,7 @@ export function SyncMark({ syncState }: { syncState: SyncState }): ReactElement 
   if (label === null) return null;
   if (syncState === "failed") return <Badge label={label} tone="danger" icon={AlertCircleIcon} />;
   return (
-    <Animated.View exiting={FadeOut.duration(durationsMs.slow)}>
+    <Animated.View exiting={FadeOut.duration(durationsMs.standard)}>
       <Badge label={label} tone="accent" icon={CloudUploadIcon} />
     </Animated.View>
   );

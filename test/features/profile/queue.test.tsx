@@ -202,3 +202,20 @@ it("returns to the existing tabs when the banner of a stacked screen opens the q
   await waitFor(() => expect(app.getPathname()).toBe("/profile"));
   expect(router.canDismiss()).toBe(false);
 });
+
+it("offers a copy of a later version that a failed one holds", async () => {
+  const app = await renderProfile();
+  const version = await app.client.files.importFile({
+    fileName: "terms.txt",
+    bytes: new Uint8Array([65]),
+  });
+  app.gateway.refuseNextItem(403, "no_rights");
+
+  await app.client.outbox.enqueueActions([
+    buildNewVersion(contract.id, { version }),
+    buildNewVersion(contract.id, { version }),
+  ]);
+
+  await screen.findByText("Held by a change that was not sent");
+  expect(screen.getAllByRole("button", { name: "Save a copy of the file" })).toHaveLength(2);
+});

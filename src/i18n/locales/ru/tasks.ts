@@ -94,7 +94,7 @@ export const tasks: Translation<typeof english> = {
   deadlines: {
     today: "Сегодня",
     tomorrow: "Завтра",
-    nextWeek: "Через неделю",
+    nextWeek: "Неделя",
     custom: "Выбрать дату и время",
     none: "Без срока",
   },
