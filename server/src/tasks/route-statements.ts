@@ -4,7 +4,7 @@ import { assignments, type AssignmentRow } from "../assignments/assignments.tabl
 import type { Transaction } from "../database/database.js";
 import { selectJsonRows } from "../database/json-rows.js";
 import { defineSqlStatement } from "../database/prepared-statements.js";
-import { ProblemError } from "../problems/problem-error.js";
+import { insertNewRows } from "../database/row-insertion.js";
 import type { TaskResult } from "./results/results.schemas.js";
 import { listParticipantIds, type TaskRoute } from "./routes/task-route.js";
 import { taskAttachments, taskParticipants, tasks, type TaskRow } from "./tasks.tables.js";
@@ -46,23 +46,9 @@ const writeRows = defineSqlStatement(
     select * from jsonb_array_elements(${sql.placeholder("results")})`,
 );
 
-async function insertTasks(transaction: Transaction, newTasks: TaskRow[]): Promise<void> {
-  if (newTasks.length === 0) return;
-  const insertedRows = await transaction
-    .insert(tasks)
-    .select(selectJsonRows(tasks, newTasks))
-    .onConflictDoNothing()
-    .returning({ id: tasks.id });
-  const insertedIds = new Set(insertedRows.map(({ id }) => id));
-  const conflictingTask = newTasks.find(({ id }) => !insertedIds.has(id));
-  if (conflictingTask) {
-    throw new ProblemError("id_conflict", `task id ${conflictingTask.id} is already in use`);
-  }
-}
-
 /** Takes one round trip, and one more for new tasks, whatever the number of routes. */
 export async function writeRouteRows(transaction: Transaction, rows: RouteRows): Promise<void> {
-  await insertTasks(transaction, rows.newTasks);
+  await insertNewRows(transaction, tasks, rows.newTasks);
   const participantRows = rows.routes.flatMap((route) =>
     listParticipantIds(route).map((employeeId) => ({ taskId: route.task.id, employeeId })),
   );

@@ -1,5 +1,6 @@
 import { Injectable } from "@nestjs/common";
 
+import { insertNewRows } from "../../database/row-insertion.js";
 import { validateFieldWrites } from "../../document-types/field-validation.js";
 import { ChangeFeed } from "../../feed/change-feed.js";
 import type { WriteContext } from "../../feed/write-context.js";
@@ -9,7 +10,7 @@ import { lockAuthorNames } from "../author-names.js";
 import { loadVersionsByDocumentId } from "../document-loader.js";
 import { DocumentsService } from "../documents.service.js";
 import { documents, documentVersions } from "../documents.tables.js";
-import { insertNewRows, updateDocumentRows } from "./document-batch-writing.js";
+import { updateDocumentRows } from "./document-batch-writing.js";
 import type { ImportedDocument } from "./document-import.schemas.js";
 import { type ImportState, mergeDocument } from "./document-merge.js";
 
