@@ -22,6 +22,7 @@ const FEATURE_ORDER = [
   "connect",
   "dates",
   "people",
+  "related-tasks",
   "directory",
   "files",
   "viewer",

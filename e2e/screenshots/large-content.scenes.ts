@@ -19,7 +19,12 @@ const LONG_TEXTS = {
 async function signInWithLongTexts({ gateway, language, signIn }: Context) {
   const text = LONG_TEXTS[language];
   const user = await createEmployee(gateway);
-  const file = { fileName: "agreement.txt", content: text, name: text, authorId: "m.kuznetsova" };
+  const file = {
+    fileName: "agreement.txt",
+    content: Buffer.from(text),
+    name: text,
+    authorId: "m.kuznetsova",
+  };
   const documentId = await putDocumentFile(gateway, file);
   await gateway.integration.putTasks([
     {

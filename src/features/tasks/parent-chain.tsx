@@ -2,12 +2,11 @@ import ArrowMoveDownRightIcon from "@hugeicons/core-free-icons/ArrowMoveDownRigh
 import Task01Icon from "@hugeicons/core-free-icons/Task01Icon";
 import type { ReactElement } from "react";
 
+import { RelatedTaskRow } from "@/features/related-tasks/related-task-row";
 import { useTranslation } from "@/i18n";
 import type { LocalTask } from "@/sync/views/local-rows";
 import { Card } from "@/ui/card";
 import { Section } from "@/ui/section";
-
-import { RelatedTaskRow } from "./related-task-row";
 
 /** The ancestors, root first. */
 export function ParentChain({ task }: { task: LocalTask }): ReactElement | null {

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 
+import { getTaskStatus, type TaskStatus } from "@/features/related-tasks/get-task-status";
 import { SyncMark } from "@/features/sync-status/sync-mark";
 import { useTranslation } from "@/i18n";
 import type { SyncState } from "@/sync/outbox/outbox-selectors";
 import type { LocalTask } from "@/sync/views/local-rows";
 import type { Tone } from "@/theme/colors";
 import { Badge } from "@/ui/badge";
-
-import { getTaskStatus, type TaskStatus } from "./task-status";
 
 const STATUS_TONES: Record<TaskStatus, Tone> = {
   queued: "neutral",

@@ -1,15 +1,9 @@
 import type { CreateTaskRequest } from "@/api/generated/types.gen";
+import { getTaskStatus } from "@/features/related-tasks/get-task-status";
 import type { OutboxItem } from "@/sync/outbox/outbox-item";
 import { selectRowItems } from "@/sync/outbox/outbox-selectors";
 import type { RootState } from "@/sync/store";
 import type { LocalTask } from "@/sync/views/local-rows";
-
-export type TaskStatus = LocalTask["state"] | "rejected";
-
-/** The gateway stores a rejected task as completed, with a rejected step. */
-export function getTaskStatus({ state, steps }: LocalTask): TaskStatus {
-  return steps.some(({ result }) => result === "rejected") ? "rejected" : state;
-}
 
 export function isActiveTask(task: LocalTask): boolean {
   const status = getTaskStatus(task);

@@ -5,10 +5,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useOpenMark } from "@/features/files/use-open-mark";
+import { DocumentTasks } from "@/features/related-tasks/document-tasks";
 import { SignatureSection } from "@/features/signing/signature-section";
 import { canSignDocument } from "@/features/signing/signing-job";
 import { useSignSheet } from "@/features/signing/use-sign-sheet";
-import { DocumentTasks } from "@/features/tasks/document-tasks";
 import { PreviewPane, useHasPreviewRoom } from "@/features/viewer/preview-pane";
 import { useTranslation } from "@/i18n";
 import type { LocalDocument } from "@/sync/views/local-rows";

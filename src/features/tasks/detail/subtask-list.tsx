@@ -1,12 +1,11 @@
 import ArrowMoveDownRightIcon from "@hugeicons/core-free-icons/ArrowMoveDownRightIcon";
 import type { ReactElement } from "react";
 
+import { RelatedTaskRow } from "@/features/related-tasks/related-task-row";
 import { useTranslation } from "@/i18n";
 import type { LocalTask } from "@/sync/views/local-rows";
 import { Card } from "@/ui/card";
 import { Section } from "@/ui/section";
-
-import { RelatedTaskRow } from "../related-task-row";
 
 export function SubtaskList({ task: { subtasks } }: { task: LocalTask }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { getTaskStatus } from "@/features/related-tasks/get-task-status";
 import { useSyncStateLabel } from "@/features/sync-status/sync-mark";
 import { useTranslation } from "@/i18n";
 import { useFormatters } from "@/i18n/formatters";
@@ -12,7 +13,7 @@ import { Text } from "@/ui/text";
 
 import { TaskBadges } from "../task-badges";
 import type { TaskDraft } from "../task-drafts";
-import { getTaskProgress, getTaskStatus, isActiveTask, isOverdueTask } from "../task-status";
+import { getTaskProgress, isActiveTask, isOverdueTask } from "../task-status";
 import { RowLayout } from "./row-layout";
 
 type TaskRowProps = { task: LocalTask; now: Date; isHighlighted: boolean; onPress: () => void };

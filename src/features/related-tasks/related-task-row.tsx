@@ -12,7 +12,7 @@ import { selectTasks } from "@/sync/views/row-selectors";
 import { Icon, type IconSource } from "@/ui/icon";
 import { ListRow } from "@/ui/list-row";
 
-import { getTaskStatus } from "./task-status";
+import { getTaskStatus } from "./get-task-status";
 
 type RelatedTaskRowProps = { summary: TaskSummary | LocalTask; icon: IconSource };
 
