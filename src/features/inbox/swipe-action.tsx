@@ -54,7 +54,9 @@ export function SwipeAction(props: SwipeActionProps): ReactElement {
   const finishDrag = useStableCallback(async (isSwiped: boolean) => {
     if (isSwiped && draggedRowId.current === rowId) await onSwipe();
     offset.set(
-      withTiming(0, { duration: durationsMs.fast }, () => scheduleOnRN(onDragChange, false)),
+      withTiming(0, { duration: durationsMs.fast }, (isFinished) => {
+        if (isFinished) scheduleOnRN(onDragChange, false);
+      }),
     );
   });
 

@@ -1,10 +1,12 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { BackHandler } from "react-native";
+import { shallowEqual } from "react-redux";
 
 import type { Assignment } from "@/api/generated/types.gen";
-import { useAdapters, useSyncClient } from "@/state/app-state-provider";
+import { useAdapters, useAppSelector, useSyncClient } from "@/state/app-state-provider";
 import { selectSyncState } from "@/sync/outbox/outbox-selectors";
+import type { RootState } from "@/sync/store";
 
 export type Selection = {
   assignments: Assignment[];
@@ -15,16 +17,24 @@ export type Selection = {
   clearSelection: () => void;
 };
 
+function isDecidable(state: RootState, assignment: Assignment): boolean {
+  if (assignment.state === "completed") return false;
+  return selectSyncState(state, "assignment", assignment.id) !== "failed";
+}
+
 /** Only listed assignments that can be decided stay selected, so nothing is decided unseen. */
 export function useSelection(listedAssignments: readonly Assignment[]): Selection {
   const { store } = useSyncClient();
   const { haptics } = useAdapters();
   const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
 
-  const isDecidable = ({ id, state }: Assignment): boolean =>
-    state !== "completed" && selectSyncState(store.getState(), "assignment", id) !== "failed";
-  const assignments =
-    ids.size === 0 ? [] : listedAssignments.filter((row) => ids.has(row.id) && isDecidable(row));
+  const assignments = useAppSelector(
+    (state) =>
+      ids.size === 0
+        ? []
+        : listedAssignments.filter((row) => ids.has(row.id) && isDecidable(state, row)),
+    shallowEqual,
+  );
   if (assignments.length < ids.size) setIds(new Set(assignments.map(({ id }) => id)));
   const isSelecting = assignments.length > 0;
 
@@ -55,7 +65,10 @@ export function useSelection(listedAssignments: readonly Assignment[]): Selectio
     assignments,
     checkedIds: isSelecting ? ids : null,
     toggleAssignment,
-    selectAll: () => setIds(new Set(listedAssignments.filter(isDecidable).map(({ id }) => id))),
+    selectAll() {
+      const decidableRows = listedAssignments.filter((row) => isDecidable(store.getState(), row));
+      setIds(new Set(decidableRows.map(({ id }) => id)));
+    },
     clearSelection: () => setIds(new Set()),
   };
 }
