@@ -54,16 +54,15 @@ module.exports = {
     },
     {
       ...reactNativeConfig,
-      displayName: "screens",
+      displayName: "ios",
       preset: "jest-expo/ios",
-      testMatch: ["<rootDir>/test/**/*.test.tsx"],
-      testPathIgnorePatterns: PLATFORM_DIRECTORIES,
+      testMatch: ["<rootDir>/test/**/*.test.tsx", ...PLATFORM_TESTS],
     },
-    ...["ios", "android"].map((platform) => ({
+    {
       ...reactNativeConfig,
-      displayName: platform,
-      preset: `jest-expo/${platform}`,
+      displayName: "android",
+      preset: "jest-expo/android",
       testMatch: PLATFORM_TESTS,
-    })),
+    },
   ],
 };
