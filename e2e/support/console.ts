@@ -12,7 +12,7 @@ const STAFF_FILE =
   "Логин;ФИО;Подразделение;Должность;Кабинет\r\nv.gromov;Виктор Громов;Склад;Кладовщик;12\r\nl.hart;Lucy Hart;Legal;Counsel;7\r\n";
 
 /** Presses the main button of the page's form, in any language. */
-export async function submitForm(page: Page, values: Record<string, string> = {}) {
+async function submitForm(page: Page, values: Record<string, string> = {}) {
   for (const [name, value] of Object.entries(values))
     await page.locator(`[name="${name}"]`).fill(value);
   await Promise.all([
