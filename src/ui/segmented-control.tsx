@@ -14,7 +14,7 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** Segments wrap onto a second line when their labels do not fit on one. */
+/** Segments wrap in pairs when their labels do not fit on one line, so that none is left alone. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -22,33 +22,41 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const segments = options.map((option) => {
+    const isSelected = option.value === value;
+    return (
+      <Pressable
+        key={option.value}
+        feedback="opacity"
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={option.accessibilityLabel ?? option.label}
+        onPress={() => onChange(option.value)}
+        style={styles.target}
+      >
+        <View style={[styles.segment, isSelected && styles.selected]}>
+          <Text
+            variant="small"
+            weight="medium"
+            color={isSelected ? "textPrimary" : "textSecondary"}
+            isCentered
+          >
+            {option.label}
+          </Text>
+        </View>
+      </Pressable>
+    );
+  });
+  const pairs = Array.from({ length: Math.ceil(segments.length / 2) }, (_, index) =>
+    segments.slice(index * 2, index * 2 + 2),
+  );
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Pressable
-            key={option.value}
-            feedback="opacity"
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.accessibilityLabel ?? option.label}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text
-                variant="small"
-                weight="medium"
-                color={isSelected ? "textPrimary" : "textSecondary"}
-                isCentered
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Pressable>
-        );
-      })}
+      {pairs.map((pair, index) => (
+        <View key={index} style={[styles.pair, { flexGrow: pair.length }]}>
+          {pair}
+        </View>
+      ))}
     </View>
   );
 }
@@ -61,6 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
+  pair: { flexDirection: "row", flexWrap: "wrap", maxWidth: "100%" },
   target: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,

@@ -60,6 +60,6 @@ export function GatewayFooter({ search }: NoteProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  note: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  note: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm },
   footer: { alignItems: "center", padding: spacing.lg },
 });

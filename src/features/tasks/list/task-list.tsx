@@ -45,7 +45,7 @@ export function TaskList(props: TaskListProps): ReactElement {
       ListEmptyComponent={
         <EmptyState
           icon={emptyReason === "search" ? Search01Icon : Task01Icon}
-          tone={emptyReason === "active" ? "accent" : "neutral"}
+          tone={emptyReason === "active" ? "warning" : "neutral"}
           title={t(`tasks.empty.${emptyReason}`)}
           message={t(`tasks.emptyHints.${emptyReason}`)}
         />
