@@ -40,7 +40,7 @@ export const USER_ACTIONS: WeightedActions = {
 };
 
 /** What a user does with or without a session. */
-export const SESSION_ACTIONS: WeightedActions = { signIn: [40, devices.signIn] };
+const SESSION_ACTIONS: WeightedActions = { signIn: [40, devices.signIn] };
 
 /** What happens regardless of the user. */
 export const ENVIRONMENT_ACTIONS: WeightedActions = {
