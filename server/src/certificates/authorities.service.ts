@@ -1,6 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import { X509Certificate } from "@peculiar/x509";
-import { desc, isNotNull, sql } from "drizzle-orm";
+import { desc, eq, isNotNull, sql } from "drizzle-orm";
 
 import type { Actor } from "../audit/actor.js";
 import { AuditService } from "../audit/audit.service.js";
@@ -61,6 +61,31 @@ export class AuthoritiesService {
       });
     });
     return stored.thumbprint;
+  }
+
+  /** Deletes the CA with its key. The issuing CA needs a successor first. */
+  async removeAuthority(actor: Actor, thumbprint: string): Promise<void> {
+    const issuingAuthority = (await this.listAuthorities()).find(({ hasKey }) => hasKey);
+    if (issuingAuthority?.thumbprint === thumbprint) {
+      throw new ProblemError(
+        "invalid_request",
+        `CA ${thumbprint} issues certificates: run ca:create or ca:import first`,
+      );
+    }
+    await this.database.transaction(async (transaction) => {
+      const [row] = await transaction
+        .delete(certificateAuthorities)
+        .where(eq(certificateAuthorities.thumbprint, thumbprint))
+        .returning();
+      if (!row) throw new ProblemError("not_found", `no CA has thumbprint ${thumbprint}`);
+      await this.auditService.recordEvent(transaction, {
+        ...actor,
+        action: "authority.remove",
+        targetType: "certificate",
+        targetId: thumbprint,
+        details: { owner: row.owner },
+      });
+    });
   }
 
   /** Newest first, so the first one with `hasKey` is the issuing CA. */

@@ -19,6 +19,7 @@ export const COMMAND_LOADERS: Record<string, () => Promise<{ command: Command }>
   "ca:import": () => import("../certificates/commands/ca-import.command.js"),
   "ca:export": () => import("../certificates/commands/ca-export.command.js"),
   "trusted-root:add": () => import("../certificates/commands/trusted-root-add.command.js"),
+  "trusted-root:remove": () => import("../certificates/commands/trusted-root-remove.command.js"),
   "certificate:issue": () => import("../certificates/commands/certificate-issue.command.js"),
   "certificate:import": () => import("../certificates/commands/certificate-import.command.js"),
   "certificate:list": () => import("../certificates/commands/certificate-list.command.js"),

@@ -39,24 +39,44 @@ it("accepts a signature made by OpenSSL and activates the draft", async () => {
   });
 });
 
-it("accepts a vendor's certificate under an added root", async () => {
+async function importVendorCertificate() {
   const root = issueWithOpenSsl({ name: "Vendor", extension: "basicConstraints=CA:true" });
   const files = issueWithOpenSsl({
     name: "Anna",
     extension: "keyUsage=nonRepudiation",
     issuer: root,
   });
-  await gateway
+  const rootThumbprint = await gateway
     .get(AuthoritiesService)
     .addAuthority(CLI_ACTOR, readCertificateFile(Buffer.from(root.cert)));
   const credential = readCertificateFile(Buffer.from(files.cert));
   const { thumbprint } = await gateway
     .get(IssuanceService)
     .importCertificate(CLI_ACTOR, signer.user.id, credential);
+  const sendVendorSignature = () =>
+    sendSignature({ ...signer, thumbprint }, { cms: signWithOpenSsl(files, CONTENT) });
+  return { rootThumbprint, sendVendorSignature };
+}
 
-  await sendSignature({ ...signer, thumbprint }, { cms: signWithOpenSsl(files, CONTENT) }).expect(
-    200,
-  );
+it("refuses a vendor's certificate once its root is removed", async () => {
+  const { rootThumbprint, sendVendorSignature } = await importVendorCertificate();
+
+  await gateway.get(AuthoritiesService).removeAuthority(CLI_ACTOR, rootThumbprint);
+
+  expect((await sendVendorSignature()).body.code).toBe("certificate_untrusted");
+});
+
+it("does not remove the issuing CA", async () => {
+  const authorities = gateway.get(AuthoritiesService);
+  const { thumbprint } = (await authorities.listAuthorities()).find(({ hasKey }) => hasKey)!;
+
+  await expect(authorities.removeAuthority(CLI_ACTOR, thumbprint)).rejects.toThrow("ca:create");
+});
+
+it("accepts a vendor's certificate under an added root", async () => {
+  const { sendVendorSignature } = await importVendorCertificate();
+
+  await sendVendorSignature().expect(200);
 
   expect((await getDocument(signer.user, signer.document.id)).signatures).toMatchObject([
     { valid: true },

@@ -54,7 +54,7 @@ export class LayeredMap<Value> implements ReadonlyMap<string, Value> {
     return this.entries();
   }
 
-  private countLayers(): number {
+  countLayers(): number {
     return this.base instanceof LayeredMap ? this.base.countLayers() + 1 : 1;
   }
 

@@ -58,6 +58,7 @@ export const actionLabels: Record<string, Message> = {
     en: "Provider licence released",
     ru: "Лицензия провайдера освобождена",
   },
+  "authority.remove": { en: "Authority removed", ru: "Удостоверяющий центр удалён" },
   "authority.add": { en: "Authority added", ru: "Удостоверяющий центр добавлен" },
   "certificate.add": { en: "Certificate added", ru: "Сертификат добавлен" },
   "certificate.revoke": { en: "Certificate revoked", ru: "Сертификат отозван" },
