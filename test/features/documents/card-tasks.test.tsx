@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildTask, FAKE_COLLEAGUE } from "../../../dev/fake-gateway/row-builders";
-import { choosePerformers, pressButton, pressRadio, submitEditor } from "../tasks/editor-actions";
+import { chooseOption, pressButton } from "../../support/screen-actions";
+import { choosePerformers, submitEditor } from "../tasks/editor-actions";
 import { listQueuedItems, renderCard } from "./document-fixture";
 
 const attachmentRefs = [{ kind: "document" as const, refId: "lease" }];
@@ -11,7 +12,7 @@ it("sends the document for signing from its card", async () => {
   await app.setOffline(true);
 
   await pressButton("Send as attachment");
-  await pressRadio("Signing");
+  await chooseOption("Signing");
   await choosePerformers(FAKE_COLLEAGUE.name);
   await submitEditor("Send");
 
