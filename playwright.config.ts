@@ -7,6 +7,8 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   globalSetup: require.resolve("./e2e/support/global-setup"),
   forbidOnly: Boolean(process.env.CI),
+  // A reload races with writes to the browser's storage; the report names a test that was retried.
+  retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
   workers: 2,
   timeout: 90_000,

@@ -27,6 +27,8 @@ test("keeps an offline decision over a reload and delivers it once online", asyn
     await page.getByLabel("Comment", { exact: true }).fill("Within the plan");
     await page.getByRole("button", { name: "Approve", exact: true }).click();
     await expect(page.getByText("No assignments")).toBeVisible();
+    // The address changes after the screen does, and the reload uses the address.
+    await expect(page).toHaveURL("/");
     await page.reload();
     await expect(page.getByText("1 change will sync later")).toBeVisible();
     await page.getByRole("radio", { name: "Done" }).click();
