@@ -15,27 +15,34 @@ export async function emulateSafeArea(page: Page) {
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
 }
 
+/** These repeat the `maxFontSizeMultiplier` of headings, tab labels and avatars. */
+const TEXT_SCALE_RULES = `
+  :root { --text-scale: 2 }
+  input, textarea { font-size: ${2 * textVariants.body.fontSize}px !important }
+  [role="heading"] { --text-scale: 1.5 }
+  [role="tab"] { --text-scale: 1.2 }
+  div[aria-hidden="true"] > [dir] { --text-scale: 1 }`;
+
 /**
- * A browser has no system text size, so this multiplies each text variant's inline size. The
- * lower multipliers repeat the `maxFontSizeMultiplier` of tab labels, headings and avatars.
+ * A browser has no system text size, so this multiplies the font sizes and line heights in the
+ * class rules of react-native-web, which adds them as the app's modules load.
  */
 export async function emulateLargeText(page: Page) {
-  const variantRules = Object.values(textVariants).map(
-    ({ fontSize, lineHeight }) => `[style*="font-size: ${fontSize}px"] {
-      font-size: calc(${fontSize}px * var(--text-scale)) !important;
-      line-height: calc(${lineHeight}px * var(--text-scale)) !important;
-    }`,
-  );
-  const css = `
-    :root { --text-scale: 2 }
-    input, textarea { font-size: ${2 * textVariants.body.fontSize}px !important }
-    [role="heading"] { --text-scale: 1.5 }
-    [role="tab"] { --text-scale: 1.2 }
-    div[aria-hidden="true"] > [dir] { --text-scale: 1 }
-    ${variantRules.join("")}`;
-  await page.addInitScript((text) => {
+  await page.addInitScript((scaleRules) => {
     const styleSheet = new CSSStyleSheet();
-    styleSheet.replaceSync(text);
+    styleSheet.replaceSync(scaleRules);
     document.adoptedStyleSheets.push(styleSheet);
-  }, css);
+    setInterval(() => {
+      const rules = document.querySelector<HTMLStyleElement>("#react-native-stylesheet")?.sheet
+        ?.cssRules;
+      for (const rule of Array.from(rules ?? [])) {
+        if (!(rule instanceof CSSStyleRule)) continue;
+        for (const property of ["font-size", "line-height"]) {
+          const value = rule.style.getPropertyValue(property);
+          if (value.endsWith("px"))
+            rule.style.setProperty(property, `calc(${value} * var(--text-scale))`);
+        }
+      }
+    }, 100);
+  }, TEXT_SCALE_RULES);
 }

@@ -275,6 +275,7 @@ tbody tr:has(a.cell-title):hover {
   td:not(:first-child, .actions)::before {
     content: attr(data-label);
     flex: 0 0 38%;
+    overflow-wrap: normal;
     color: var(--text-secondary);
     text-align: left;
     white-space: normal;
