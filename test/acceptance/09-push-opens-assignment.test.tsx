@@ -100,6 +100,8 @@ it("waits for an assignment whose notification is tapped before it has synced", 
   await waitFor(() =>
     expect(decodeURIComponent(app.getPathname())).toBe(`/assignment/${assignmentId}`),
   );
+  // The failed sync has ended and set its retry timer once the screen says so.
+  await screen.findByText("Not on this device yet");
 
   app.proxy.setFault(null);
   await app.advanceTime(30_000);

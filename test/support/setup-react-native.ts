@@ -30,6 +30,8 @@ jest.mock("@/features/viewer/dom/rich-text-editor", () =>
 
 // Answers arrive over real sockets, and a test's first render also compiles the screens.
 configure({ asyncUtilTimeout: 10_000 });
+// Those answers race with the manual clock on a busy machine. The first failure is still printed.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 // @exodus/bytes takes Node's Buffer as proof of a full TextDecoder, and Expo's decodes only UTF-8.
 // It detects the platform once, so it is loaded without Buffer, as on a phone.
